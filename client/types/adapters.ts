@@ -46,6 +46,8 @@ export interface TemporaryImage {
 export interface ImageCompressor {
   /** An upright JPEG at quality 0.8 without metadata, never larger than its source. */
   toJpeg(sourceUri: string, longEdgePx: number): Promise<TemporaryImage>;
+  /** Frees a temporary image, such as a camera shot, that will not be kept. */
+  discard(temporaryUri: string): Promise<void>;
 }
 
 export interface Connectivity {
