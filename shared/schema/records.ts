@@ -21,4 +21,4 @@ export const changeSchema = z.discriminatedUnion('entity', [
 /** The new state of one record. */
 export type Change = z.infer<typeof changeSchema>;
 export type Entity = Change['entity'];
-export type RecordOf<E extends Entity> = Extract<Change, { entity: E }>['record'];
+export type RecordOf<E extends Entity> = { [C in Change as C['entity']]: C['record'] }[E];

@@ -1,0 +1,113 @@
+import type { ConflictSide } from '../../schema/conflict';
+import {
+  deficiencyFields,
+  type Deficiency,
+  type DeficiencyFields,
+  type HistoryEntry,
+} from '../../schema/deficiency';
+import type { Payload } from '../../schema/operations';
+import { bayIdOf, bayIndexOf } from '../ids';
+import { Refusal } from '../refusals';
+import { findFinding, type Finding } from '../siteData';
+import { raiseCheck } from './bayCheck';
+import { parseOrRefuse, type Edit } from './edit';
+import { hasUnansweredAlarm, isLiveHigh, standingRequests, type StatusRequest } from './history';
+import { requireRowOf } from './placeRecords';
+import { readRequest } from './request';
+import { restorePlace } from './restorePlace';
+
+const EDITABLE = deficiencyFields.keyof().options;
+const TRACKED = [...EDITABLE, 'status', 'needsReview'] as const;
+const DEFAULTS = { locationId: null, componentPosition: '', recommendedAction: '' };
+
+export function upsertDeficiency(edit: Edit, payload: Payload<'deficiency'>): void {
+  const finding = findFinding(edit.data, edit.operation.entityId);
+  if (!finding) edit.requireCreation();
+  const { bayId, locationId } = payload;
+  if (bayId) requireRowOf(edit, 'bay', bayId);
+  if (locationId) requireRowOf(edit, 'location', locationId);
+  if (bayId && locationId && !isInBay(locationId, bayId)) throw new Refusal('not_found');
+  if (finding) editDeficiency(edit, finding, payload);
+  else createDeficiency(edit, payload);
+}
+
+function isInBay(locationId: string, bayId: string): boolean {
+  return bayIdOf(locationId, bayIndexOf(locationId)) === bayId;
+}
+
+function createDeficiency(edit: Edit, payload: Payload<'deficiency'>): void {
+  const { status = 'open', inspectionId = null } = payload;
+  if (status === 'repaired') throw new Refusal('repair_photo_required');
+  if (status !== 'open') throw new Refusal('status_not_allowed');
+  const createdAt = edit.trueTime(payload.createdAt);
+  const deficiency: Deficiency = {
+    ...edit.blank(),
+    ...parseOrRefuse(deficiencyFields, { ...DEFAULTS, ...payload }),
+    inspectionId,
+    status,
+    dismissReason: null,
+    needsReview: false,
+    prioritySince: createdAt,
+    createdBy: edit.author.userId,
+    createdByName: edit.author.userName,
+    createdAt,
+  };
+  edit.create('deficiency', deficiency);
+  restorePlace(edit, deficiency);
+  // A device may have dropped an old inspection from its copy, and must still show the finding.
+  if (inspectionId && (edit.context.server || edit.data.inspections.has(inspectionId))) {
+    const { bayId } = deficiency;
+    raiseCheck(edit, { inspectionId, bayId, result: 'deficient', checkedAt: createdAt });
+  }
+}
+
+function editDeficiency(edit: Edit, finding: Finding, payload: Payload<'deficiency'>): void {
+  const { photos, history, ...before } = finding;
+  // On a device, a pull can bring an operation's effect before its own reply has come.
+  const isReplayedCreation = !edit.context.server && payload.createdAt !== undefined;
+  if (isReplayedCreation || history.some(({ id }) => id === edit.operation.id)) return;
+
+  const entry = readRequest(edit, finding, payload);
+  const asked = { ...payload, priority: entry.askedPriority ?? undefined };
+  const fields = Object.fromEntries(EDITABLE.map((field) => [field, asked[field]]));
+  const after = edit.merge('deficiency', before, fields as Partial<DeficiencyFields>);
+  if (after.locationId && !isInBay(after.locationId, after.bayId)) after.locationId = null;
+  if (after.priority !== before.priority) after.prioritySince = edit.author.at;
+  if (entry.askedStatus) settleStatus(edit, after, [...history, entry]);
+  after.needsReview = !isLiveHigh(after) && hasUnansweredAlarm([...history, entry]);
+
+  for (const field of TRACKED) {
+    if (after[field] !== before[field]) entry.changes[field] = [before[field], after[field]];
+  }
+  edit.write('deficiency', after);
+  edit.changes.push({ entity: 'history', record: entry });
+  restorePlace(edit, after);
+}
+
+/** Gives the deficiency the prevailing status with its reason, and lists who disagreed. */
+function settleStatus(edit: Edit, deficiency: Deficiency, history: HistoryEntry[]): void {
+  const [winner, ...others] = standingRequests(history) as [StatusRequest, ...StatusRequest[]];
+  const isOverturned = winner.askedStatus !== deficiency.status;
+  const losers = others.filter(
+    ({ id, askedStatus }) =>
+      askedStatus !== winner.askedStatus &&
+      (id === edit.operation.id || (isOverturned && askedStatus === deficiency.status)),
+  );
+  for (const loser of losers) {
+    edit.report({
+      entity: 'deficiency',
+      entityId: deficiency.id,
+      field: 'status',
+      kept: sideOfRequest(winner),
+      lost: sideOfRequest(loser),
+      restoredFor: null,
+    });
+  }
+  deficiency.status = winner.askedStatus;
+  deficiency.dismissReason = winner.askedStatus === 'dismissed' ? winner.reason : null;
+}
+
+function sideOfRequest(request: StatusRequest): ConflictSide {
+  const { askedStatus, userId, userName, updatedAt, id } = request;
+  return { value: askedStatus, userId, userName, at: updatedAt, operationId: id };
+}

@@ -1,0 +1,107 @@
+import type { Conflict } from '../schema/conflict';
+import type { Deficiency, HistoryEntry, Photo } from '../schema/deficiency';
+import type { Inspection } from '../schema/inspection';
+import type { Bay, PalletLocationFields, RackRow, Site } from '../schema/layout';
+import type { CheckTable, LocationTable } from '../schema/packed';
+import { rowKeyOf } from './ids';
+
+export const DEFAULT_MEDIUM_DUE_DAYS = 28;
+
+/** A deficiency with its photos and its history, both oldest first. */
+export interface Finding extends Deficiency {
+  photos: readonly Photo[];
+  history: readonly HistoryEntry[];
+}
+
+export interface RowContent {
+  /** By index, and only those that were ever edited. */
+  bays: ReadonlyMap<number, Bay>;
+  locations: LocationTable;
+  /** By inspection id. */
+  checks: ReadonlyMap<string, CheckTable>;
+  findings: ReadonlyMap<string, Finding>;
+}
+
+/** One site, immutable. An edit replaces only the parts that it touches. */
+export interface SiteData {
+  site: Site;
+  /** By row key, deleted rows included. */
+  rows: ReadonlyMap<string, RackRow>;
+  contents: ReadonlyMap<string, RowContent>;
+  inspections: ReadonlyMap<string, Inspection>;
+  conflicts: ReadonlyMap<string, Conflict>;
+}
+
+export const EMPTY_ROW: RowContent = {
+  bays: new Map(),
+  locations: { slots: [], ratings: [], loads: [], versions: [] },
+  checks: new Map(),
+  findings: new Map(),
+};
+
+/** What the first operation of a new site is applied to. */
+export function absentSite(id: string): SiteData {
+  return {
+    site: {
+      id,
+      siteId: id,
+      orgId: '',
+      name: '',
+      city: '',
+      widthM: 0,
+      depthM: 0,
+      mediumDueDays: DEFAULT_MEDIUM_DUE_DAYS,
+      deleted: true,
+      version: 0,
+      updatedAt: '',
+    },
+    rows: new Map(),
+    contents: new Map(),
+    inspections: new Map(),
+    conflicts: new Map(),
+  };
+}
+
+export function isAbsent({ site }: SiteData): boolean {
+  return site.orgId === '';
+}
+
+export function rowOf(data: Pick<SiteData, 'rows'>, idInRow: string): RackRow | undefined {
+  return data.rows.get(rowKeyOf(idInRow));
+}
+
+export function contentOf(data: Pick<SiteData, 'contents'>, idInRow: string): RowContent {
+  return data.contents.get(rowKeyOf(idInRow)) ?? EMPTY_ROW;
+}
+
+export function findFinding(data: Pick<SiteData, 'contents'>, id: string): Finding | undefined {
+  for (const { findings } of data.contents.values()) {
+    const finding = findings.get(id);
+    if (finding) return finding;
+  }
+  return undefined;
+}
+
+/** Where a slot is in the table, or where it would go. */
+export function slotIndex({ slots }: LocationTable, slot: number): number {
+  let low = 0;
+  for (let high = slots.length; low < high;) {
+    const middle = (low + high) >> 1;
+    if (slots[middle]! < slot) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+export type StoredLocation = PalletLocationFields & { version: number };
+
+/** A location's own values. One that nobody has edited has version 0. */
+export function storedLocation(table: LocationTable, slot: number): StoredLocation {
+  const at = slotIndex(table, slot);
+  if (table.slots[at] !== slot) return { ratedCapacityKg: null, declaredLoadKg: null, version: 0 };
+  return {
+    ratedCapacityKg: table.ratings[at] ?? null,
+    declaredLoadKg: table.loads[at] ?? null,
+    version: table.versions[at]!,
+  };
+}
