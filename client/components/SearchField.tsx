@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import {
+  StyleSheet,
+  TextInput,
+  View,
+  type StyleProp,
+  type TextInputProps,
+  type ViewStyle,
+} from 'react-native';
+
+import { Fonts, Radius, Sizes, Spacing, Typography } from '@/constants/theme';
+import { useI18n } from '@/hooks/useI18n';
+import { useTheme } from '@/hooks/useTheme';
+
+import { fieldBox } from './Field';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+
+interface Props extends Omit<TextInputProps, 'style'> {
+  /** The placeholder, and what a screen reader says. */
+  label: string;
+  value: string;
+  onChangeText: (text: string) => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function SearchField({ label, style, ...input }: Props): ReactElement {
+  const { colors, scheme } = useTheme();
+  const { t } = useI18n();
+  return (
+    <View style={[fieldBox(colors), style]}>
+      <View style={styles.icon}>
+        <Icon name="search" color="textSecondary" />
+      </View>
+      <TextInput
+        role="searchbox"
+        aria-label={label}
+        placeholder={label}
+        placeholderTextColor={colors.textSecondary}
+        keyboardAppearance={scheme}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        {...input}
+        style={[styles.input, { color: colors.text }]}
+      />
+      {input.value !== '' && (
+        <IconButton
+          icon="x"
+          label={t('common.clearSearch')}
+          onPress={() => input.onChangeText('')}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  icon: { position: 'absolute', left: Spacing.md, pointerEvents: 'none' },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    alignSelf: 'stretch',
+    paddingLeft: Sizes.target,
+    borderRadius: Radius.field,
+    fontFamily: Fonts.regular,
+    fontSize: Typography.body.fontSize,
+  },
+});

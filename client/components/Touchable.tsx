@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { haptics } from './haptics';
+
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
+  onPress: () => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Press feedback is a plain style with no animated value, since a list holds hundreds of these. */
+export function Touchable({ onPress, style, ...rest }: TouchableProps): ReactElement {
+  const reducedMotion = useReducedMotion();
+
+  const handlePress = (): void => {
+    haptics.tap();
+    onPress();
+  };
+
+  return (
+    <Pressable
+      role="button"
+      {...rest}
+      onPress={handlePress}
+      style={({ pressed }) => [
+        style,
+        pressed && styles.dimmed,
+        pressed && !reducedMotion && styles.shrunk,
+        rest.disabled && styles.disabled,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  dimmed: { opacity: 0.8 },
+  shrunk: { transform: [{ scale: 0.97 }] },
+  disabled: { opacity: 0.5 },
+});

@@ -1,0 +1,3 @@
+import { defineMessages } from '../defineMessages';
+
+export const bay = defineMessages({ en: {}, fr: {}, es: {} });

@@ -1,0 +1,3 @@
+import { defineMessages } from '../defineMessages';
+
+export const capacity = defineMessages({ en: {}, fr: {}, es: {} });

@@ -1,0 +1,3 @@
+import { defineMessages } from '../defineMessages';
+
+export const dashboard = defineMessages({ en: {}, fr: {}, es: {} });

@@ -1,0 +1,31 @@
+import { bay } from './bay';
+import { capacity } from './capacity';
+import { common } from './common';
+import { dashboard } from './dashboard';
+import { deficiency } from './deficiency';
+import { inspections } from './inspections';
+import { layout } from './layout';
+import { list } from './list';
+import { record } from './record';
+import { settings } from './settings';
+import { signIn } from './signIn';
+import { sites } from './sites';
+import { sync } from './sync';
+import { users } from './users';
+
+export const messages = {
+  bay,
+  capacity,
+  common,
+  dashboard,
+  deficiency,
+  inspections,
+  layout,
+  list,
+  record,
+  settings,
+  signIn,
+  sites,
+  sync,
+  users,
+};

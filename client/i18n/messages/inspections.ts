@@ -1,0 +1,3 @@
+import { defineMessages } from '../defineMessages';
+
+export const inspections = defineMessages({ en: {}, fr: {}, es: {} });

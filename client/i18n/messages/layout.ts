@@ -1,0 +1,3 @@
+import { defineMessages } from '../defineMessages';
+
+export const layout = defineMessages({ en: {}, fr: {}, es: {} });

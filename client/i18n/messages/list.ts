@@ -1,0 +1,3 @@
+import { defineMessages } from '../defineMessages';
+
+export const list = defineMessages({ en: {}, fr: {}, es: {} });

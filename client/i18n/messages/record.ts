@@ -1,0 +1,3 @@
+import { defineMessages } from '../defineMessages';
+
+export const record = defineMessages({ en: {}, fr: {}, es: {} });

@@ -1,0 +1,3 @@
+import { defineMessages } from '../defineMessages';
+
+export const users = defineMessages({ en: {}, fr: {}, es: {} });
