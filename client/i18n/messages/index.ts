@@ -6,6 +6,7 @@ import { deficiency } from './deficiency';
 import { inspections } from './inspections';
 import { layout } from './layout';
 import { list } from './list';
+import { problems } from './problems';
 import { record } from './record';
 import { settings } from './settings';
 import { signIn } from './signIn';
@@ -22,6 +23,7 @@ export const messages = {
   inspections,
   layout,
   list,
+  problems,
   record,
   settings,
   signIn,
