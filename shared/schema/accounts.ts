@@ -7,7 +7,9 @@ export const ROLES = ['inspector', 'manager', 'admin'] as const;
 export type Role = (typeof ROLES)[number];
 
 export const emailSchema = z.string().trim().toLowerCase().max(254).check(z.email());
-export const subscriptionSchema = z.enum(['active', 'inactive']);
+
+export const SUBSCRIPTIONS = ['active', 'inactive'] as const;
+export const subscriptionSchema = z.enum(SUBSCRIPTIONS);
 export type Subscription = z.infer<typeof subscriptionSchema>;
 
 export const organizationSchema = z.object({
@@ -46,6 +48,7 @@ export const codeVerifySchema = z.object({
 });
 
 export const refreshRequestSchema = z.object({ refreshToken: z.string().min(1).max(500) });
+export const logoutRequestSchema = refreshRequestSchema.partial();
 
 export const ssoFinishSchema = z.object({
   code: z.string().min(1).max(500),
