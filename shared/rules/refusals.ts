@@ -18,6 +18,7 @@ export const REFUSALS = {
   reason_required: 'A reason is required',
   skip_reason_required: 'A reason is required for the bays that were not checked',
   inspection_completed: 'The inspection is already completed',
+  held_back: 'It depends on an earlier change that was rejected',
 } as const;
 export type RefusalCode = keyof typeof REFUSALS;
 

@@ -58,7 +58,7 @@ export function newPhoto(deficiencyId, fields = {}) {
 }
 
 export function newInspection(siteId, fields = {}) {
-  return creation('inspection', { siteId, ...fields });
+  return creation('inspection', { siteId, startedAt: new Date().toISOString(), ...fields });
 }
 
 export function newCheck(inspectionId, bayId, result = 'ok') {
