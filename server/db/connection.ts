@@ -17,6 +17,8 @@ export function openDatabase(url: string): Database {
     connectionTimeoutMillis: 15_000,
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
+    // Frees the locks of a server that was cut off in the middle of a transaction.
+    idle_in_transaction_session_timeout: 120_000,
   });
   // A lost connection emits an error, which ends the process unless it is heard. Nothing more is
   // needed: a query in flight fails with the same error, and the pool opens a new connection.

@@ -8,12 +8,17 @@ const GRACE_MS = 8000;
 const IDLE_CHECK_MS = 50;
 
 /** Resolves with the port, which the system chooses when given 0. */
-export async function listen(server: TcpServer, port = 0, host = '127.0.0.1'): Promise<number> {
+export async function listen(
+  server: TcpServer,
+  port = 0,
+  host = '127.0.0.1',
+  portSetting = 'PORT',
+): Promise<number> {
   await once(server.listen(port, host), 'listening').catch((error: unknown) => {
     throw new SetupError(
       errorCode(error) === 'EADDRINUSE'
-        ? `Port ${port} is taken. Stop what is using it, or choose another with PORT.`
-        : `Cannot listen on ${host}:${port}. Check HOST and PORT. (${errorText(error)})`,
+        ? `Port ${port} is taken. Stop what is using it, or choose another with ${portSetting}.`
+        : `Cannot listen on ${host}:${port}. Check HOST and ${portSetting}. (${errorText(error)})`,
     );
   });
   return (server.address() as AddressInfo).port;

@@ -6,6 +6,8 @@ import type { ServerContext } from '../context';
 interface ClaimsByPurpose {
   access: { sid: string; exp: number };
   refresh: { sid: string; generation: number };
+  /** The `state` sent to the SSO provider. It opens nothing and holds no secret. */
+  sso: { returnTo: string; challenge: string; nonce: string; exp: number };
 }
 type Purpose = keyof ClaimsByPurpose;
 

@@ -1,5 +1,6 @@
 import { Router, type RequestHandler } from 'express';
 
+import { can } from '@shared/rules/permissions';
 import { invitationSchema, userEditSchema, userSchema } from '@shared/schema/accounts';
 
 import type { ServerContext } from '../context';
@@ -12,7 +13,7 @@ import { editUser, listUsers } from '../services/users';
 const userPathSchema = userSchema.pick({ id: true });
 
 const requireAdmin: RequestHandler = (_request, response, next) => {
-  if (callerOf(response).user.role !== 'admin') {
+  if (!can(callerOf(response).user.role, 'manageUsers')) {
     throw new ApiError('forbidden', 'Only admins can manage users');
   }
   next();

@@ -58,10 +58,10 @@ export function editUser(db: Database, orgId: string, id: string, edit: UserEdit
     if (!before) throw new ApiError('not_found', 'There is no such user');
 
     const after = { ...before, ...edit };
-    const hasNewEmail = after.email !== before.email;
+    const unlinksSso = after.disabled || after.email !== before.email;
     await transaction
       .update(users)
-      .set(hasNewEmail ? { ...after, authIssuer: null, authSubject: null } : after)
+      .set(unlinksSso ? { ...after, authIssuer: null, authSubject: null } : after)
       .where(thisUser)
       .catch(refuseTakenEmail);
     await requireAnAdmin(transaction, orgId);

@@ -50,6 +50,14 @@ export const codeVerifySchema = z.object({
 export const refreshRequestSchema = z.object({ refreshToken: z.string().min(1).max(500) });
 export const logoutRequestSchema = refreshRequestSchema.partial();
 
+export const ssoStartSchema = z.object({
+  redirect_uri: z.string().max(300),
+  state: z.string().min(1).max(200),
+  code_challenge: z.string().regex(/^[\w-]{43}$/, 'Must be a SHA-256 hash in base64url'),
+  code_challenge_method: z.literal('S256'),
+});
+export type SsoStart = z.infer<typeof ssoStartSchema>;
+
 export const ssoFinishSchema = z.object({
   code: z.string().min(1).max(500),
   codeVerifier: z.string().min(43).max(128),
