@@ -47,3 +47,23 @@ export type Intent = {
     payload: Payload<E>;
   };
 }[WritableEntity];
+
+/** `baseVersion` is the version that the user saw, and 0 for a new record. */
+export function upsert<E extends WritableEntity>(
+  entity: E,
+  entityId: string,
+  baseVersion: number,
+  payload: Payload<E>,
+): Intent {
+  return { entity, entityId, op: 'upsert', baseVersion, payload } as Intent;
+}
+
+/** A photo's payload names its deficiency, and a check's its inspection and bay. */
+export function deletion<E extends WritableEntity>(
+  entity: E,
+  entityId: string,
+  baseVersion: number,
+  payload: Payload<E>,
+): Intent {
+  return { ...upsert(entity, entityId, baseVersion, payload), op: 'delete' };
+}

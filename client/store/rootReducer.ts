@@ -1,0 +1,15 @@
+import { combineReducers, type Reducer } from '@reduxjs/toolkit';
+
+import { engineChanged, engineReducer } from './engineSlice';
+
+const slices = combineReducers({
+  engine: engineReducer,
+});
+
+export type RootState = ReturnType<typeof slices>;
+
+/** Screen state, such as a search, does not pass to the next person on a shared tablet. */
+export const rootReducer: Reducer<RootState> = (state, action) => {
+  const isSignedOut = engineChanged.match(action) && !action.payload.account;
+  return slices(isSignedOut ? undefined : state, action);
+};
