@@ -1,9 +1,11 @@
 import { combineReducers, type Reducer } from '@reduxjs/toolkit';
 
 import { engineChanged, engineReducer } from './engineSlice';
+import { filtersReducer } from './filters';
 
 const slices = combineReducers({
   engine: engineReducer,
+  filters: filtersReducer,
 });
 
 export type RootState = ReturnType<typeof slices>;
