@@ -1,9 +1,11 @@
 import { combineReducers, type Reducer } from '@reduxjs/toolkit';
 
+import { capacityFiltersReducer } from './capacity';
 import { engineChanged, engineReducer } from './engineSlice';
 import { filtersReducer } from './filters';
 
 const slices = combineReducers({
+  capacityFilters: capacityFiltersReducer,
   engine: engineReducer,
   filters: filtersReducer,
 });

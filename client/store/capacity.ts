@@ -1,0 +1,76 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import { viewLocation } from '@shared/rules/capacity';
+import { capacityCounts, type CapacityCounts } from '@shared/rules/capacityCounts';
+import { bayIdOf, slotOf, type Place } from '@shared/rules/ids';
+import { storedLocation, type RowContent } from '@shared/rules/siteData';
+import type { PalletLocationFields, RackRow } from '@shared/schema/layout';
+import { upsert } from '@shared/schema/operations';
+
+import { changedFields, type Command } from './command';
+import type { RootState } from './rootReducer';
+import { selectSiteData } from './selectors';
+
+export interface CapacityFilter {
+  over: boolean;
+  blocked: boolean;
+  search: string;
+}
+
+const NO_FILTER: CapacityFilter = { over: false, blocked: false, search: '' };
+
+const slice = createSlice({
+  name: 'capacityFilters',
+  initialState: {} as Record<string, CapacityFilter>,
+  reducers: {
+    /** Replaces the site's filter: whatever is left out is cleared. */
+    capacityFilterSet(state, action: PayloadAction<{ siteId: string } & Partial<CapacityFilter>>) {
+      const { siteId, ...filter } = action.payload;
+      state[siteId] = { ...NO_FILTER, ...filter };
+    },
+  },
+});
+
+export const capacityFiltersReducer = slice.reducer;
+export const { capacityFilterSet } = slice.actions;
+
+export function selectCapacityFilter(state: RootState, siteId: string): CapacityFilter {
+  return state.capacityFilters[siteId] ?? NO_FILTER;
+}
+
+export function selectCapacityCounts(state: RootState, siteId: string): CapacityCounts | undefined {
+  const data = selectSiteData(state, siteId);
+  return data && capacityCounts(data);
+}
+
+/** A row as the user saw it when the form opened. */
+export interface SeenRow {
+  row: RackRow;
+  content: RowContent;
+}
+
+export const editLocation =
+  ({ row, content }: SeenRow, place: Place, edited: Partial<PalletLocationFields>): Command =>
+  async (_dispatch, _getState, engine) => {
+    const shown = viewLocation(row, content, place);
+    const own = storedLocation(content.locations, slotOf(place));
+    // An inherited rating that was left as shown must not become the location's own.
+    const fields = changedFields<PalletLocationFields>(own, changedFields(shown, edited));
+    if (Object.keys(fields).length === 0) return;
+    const intent = upsert('palletLocation', shown.id, own.version, fields);
+    await engine.workspace.work.save(row.siteId, [intent]);
+  };
+
+export const rateBay =
+  ({ row, content }: SeenRow, bay: number, ratedCapacityKg: number): Command =>
+  (_dispatch, _getState, engine) =>
+    engine.workspace.work.save(row.siteId, [
+      upsert('bay', bayIdOf(row.id, bay), content.bays.get(bay)?.version ?? 0, { ratedCapacityKg }),
+    ]);
+
+export const rateRow =
+  ({ row }: SeenRow, ratedCapacityKg: number): Command =>
+  (_dispatch, _getState, engine) =>
+    engine.workspace.work.save(row.siteId, [
+      upsert('rackRow', row.id, row.version, { ratedCapacityKg }),
+    ]);
