@@ -1,0 +1,66 @@
+import fc from 'fast-check';
+import { expect, it } from 'vitest';
+
+import { packSite, unpackSite } from '@shared/rules/packing';
+import { packedSiteSchema } from '@shared/schema/packed';
+
+import { change, newCheck, newInspection, newPhoto } from '../support/intents';
+import { admin, ledger, manager } from './ledger';
+
+const upTo = (max) => fc.integer({ min: 1, max });
+const kg = fc.option(fc.double({ min: 0.1, max: 100_000, noNaN: true }));
+const step = fc.record({
+  kind: fc.constantFrom('location', 'bay', 'check', 'finding'),
+  place: fc.tuple(upTo(200), upTo(15), upTo(4)),
+  ratedCapacityKg: kg,
+  declaredLoadKg: kg,
+  text: fc.string({ unit: 'binary' }).map((text) => `Bent ${text}`),
+  photoCount: fc.nat(3),
+});
+
+function siteAfter(steps) {
+  const book = ledger({ bayCount: 200, levelCount: 15, positionCount: 4 });
+  const inspection = newInspection(book.siteId);
+  book.apply(admin, inspection);
+  for (const { kind, place, text, photoCount, ...capacity } of steps) {
+    const bayId = book.bayId(place[0]);
+    if (kind === 'bay') book.apply(admin, change('bay', bayId, capacity));
+    if (kind === 'check') book.apply(admin, newCheck(inspection.entityId, bayId));
+    if (kind === 'location') {
+      book.apply(admin, change('palletLocation', book.locationId(...place), capacity));
+      expect(book.location(...place).declaredLoadKg).toBe(capacity.declaredLoadKg);
+    }
+    if (kind === 'finding') {
+      const id = book.record(place[0], { description: text });
+      for (let count = 0; count < photoCount; count += 1) book.apply(admin, newPhoto(id));
+      book.edit(admin, id, { recommendedAction: text }, 1);
+      book.edit(manager, id, { recommendedAction: 'Replace' }, 1);
+    }
+  }
+  return book.data;
+}
+
+it('gives back any site from its compact form', () => {
+  fc.assert(
+    fc.property(fc.array(step, { maxLength: 40, size: 'max' }), (steps) => {
+      const data = siteAfter(steps);
+      const sent = JSON.stringify(packSite(data));
+      expect(unpackSite(packedSiteSchema.parse(JSON.parse(sent)))).toEqual(data);
+    }),
+    { seed: 208043, numRuns: 100 },
+  );
+});
+
+it('leaves a site as it was when a later edit is made over it', () => {
+  const book = ledger();
+  const id = book.record(1);
+  const load = (declaredLoadKg) =>
+    book.apply(admin, change('palletLocation', book.locationId(1, 1, 1), { declaredLoadKg }));
+  load(100);
+  const earlier = book.data;
+  const copy = structuredClone(earlier);
+  load(200);
+  book.edit(admin, id, { bayId: book.bayId(2) });
+  book.addRepairPhoto(id);
+  expect(earlier).toEqual(copy);
+});
