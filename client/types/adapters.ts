@@ -94,4 +94,12 @@ export interface PlatformFeatures {
   openSystemSettings?(): Promise<void>;
   /** Resolves with the temporary addresses of the chosen images. */
   chooseImageFiles?(): Promise<string[]>;
+  updates?: AppUpdates;
+}
+
+export interface AppUpdates {
+  /** Resolves once a newer version has been downloaded. */
+  ready: Promise<unknown>;
+  /** Restarts the app in that version. */
+  apply(): void;
 }

@@ -1,4 +1,5 @@
 import { bay } from './bay';
+import { browser } from './browser';
 import { capacity } from './capacity';
 import { common } from './common';
 import { dashboard } from './dashboard';
@@ -16,6 +17,7 @@ import { users } from './users';
 
 export const messages = {
   bay,
+  browser,
   capacity,
   common,
   dashboard,

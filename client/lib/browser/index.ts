@@ -9,8 +9,12 @@ import { connectivity } from './connectivity';
 import { images } from './images';
 import { createPhotoFiles } from './photoFiles';
 import { createSecrets } from './secrets';
+import { installServiceWorker } from './serviceWorker';
 
-export const browserFeatures: PlatformFeatures = { chooseImageFiles };
+export function createBrowserFeatures(): PlatformFeatures {
+  // Only a built app has a service worker.
+  return { chooseImageFiles, updates: __DEV__ ? undefined : installServiceWorker() };
+}
 
 export function createBrowserAdapters(): EngineAdapters {
   return {

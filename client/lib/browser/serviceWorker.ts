@@ -1,0 +1,37 @@
+import { Workbox } from 'workbox-window';
+
+import type { AppUpdates } from '@/types/adapters';
+
+import { onForeground } from '../foreground';
+
+const CHECK_EVERY_MS = 60 * 60_000;
+
+/** Lets the app open offline. A new version replaces the app's files and touches no stored work. */
+export function installServiceWorker(): AppUpdates | undefined {
+  // Some private windows have none, and the app then works for as long as it stays open.
+  if (!('serviceWorker' in navigator)) return undefined;
+
+  const workbox = new Workbox('/sw.js');
+
+  function apply(): void {
+    workbox.addEventListener('controlling', () => window.location.reload());
+    workbox.messageSkipWaiting();
+  }
+
+  const ready = new Promise((resolve) => {
+    workbox.addEventListener('waiting', (event) => {
+      // At start nothing is typed yet, so there is no need to ask.
+      if (event.wasWaitingBeforeRegister) apply();
+      else resolve(event);
+    });
+  });
+
+  // A check fails whenever the server is out of reach, and the next one makes up for it.
+  const check = (): Promise<void> => workbox.update().catch(() => undefined);
+  workbox.register().catch(() => undefined);
+  onForeground(check);
+  window.addEventListener('online', check);
+  setInterval(check, CHECK_EVERY_MS);
+
+  return { ready, apply };
+}
