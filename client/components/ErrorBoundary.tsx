@@ -1,15 +1,20 @@
-import { Component, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import { Component, type ReactElement, type ReactNode } from 'react';
 
 import { useI18n } from '@/hooks/useI18n';
 
 import { ErrorState } from './ErrorState';
-import { Page } from './Page';
+import { Screen } from './Screen';
+
+interface Props {
+  onBack?: () => void;
+  children?: ReactNode;
+}
 
 interface State {
   crashed: boolean;
 }
 
-export class ErrorBoundary extends Component<PropsWithChildren, State> {
+export class ErrorBoundary extends Component<Props, State> {
   state: State = { crashed: false };
 
   static getDerivedStateFromError(): State {
@@ -18,19 +23,19 @@ export class ErrorBoundary extends Component<PropsWithChildren, State> {
 
   render(): ReactNode {
     if (!this.state.crashed) return this.props.children;
-    return <Crash onRetry={() => this.setState({ crashed: false })} />;
+    return <Crash onBack={this.props.onBack} onRetry={() => this.setState({ crashed: false })} />;
   }
 }
 
-function Crash({ onRetry }: { onRetry: () => void }): ReactElement {
+function Crash({ onBack, onRetry }: Props & { onRetry: () => void }): ReactElement {
   const { t } = useI18n();
   return (
-    <Page>
+    <Screen title="Rackwalk" onBack={onBack}>
       <ErrorState
         title={t('common.crashTitle')}
         message={t('common.crashMessage')}
         onRetry={onRetry}
       />
-    </Page>
+    </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
@@ -8,7 +9,10 @@ import { useTheme } from '@/hooks/useTheme';
 export function Page({ children }: PropsWithChildren): ReactElement {
   const { colors } = useTheme();
   return (
-    <SafeAreaView style={[styles.page, { backgroundColor: colors.page }]}>{children}</SafeAreaView>
+    <SafeAreaView style={[styles.page, { backgroundColor: colors.page }]}>
+      <StatusBar style="auto" />
+      {children}
+    </SafeAreaView>
   );
 }
 

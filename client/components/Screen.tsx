@@ -74,7 +74,7 @@ export function Screen({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   band: {
-    minHeight: Sizes.gloveTarget + 2 * Spacing.sm,
+    minHeight: Sizes.band,
     flexDirection: 'row',
     alignItems: 'center',
     gap: Spacing.sm,

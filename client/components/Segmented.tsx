@@ -16,7 +16,7 @@ interface Props<Value> {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Segmented<Value extends string | number>({
+export function Segmented<Value extends string | number | null>({
   label,
   options,
   value,
@@ -34,7 +34,7 @@ export function Segmented<Value extends string | number>({
         const chosen = option.value === value;
         return (
           <Touchable
-            key={option.value}
+            key={String(option.value)}
             role="radio"
             aria-checked={chosen}
             onPress={() => onChange(option.value)}

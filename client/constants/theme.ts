@@ -95,6 +95,7 @@ export const Sizes = {
   gloveTarget: 56,
   field: 56,
   button: 58,
+  band: 76,
   strip: 40,
   stripe: 4,
   dialogWidth: 520,

@@ -16,6 +16,8 @@ export interface Formatters {
   /** "3 days ago", "in 2 minutes" or "just now". */
   relative(moment: Moment, now?: number): string;
   number(value: number): string;
+  /** For the starting text of a field: it reads back as the same number. */
+  typed(value?: number | null): string;
   kg(value: number): string;
   /** 105 gives "105.0%". */
   percent(value: number): string;
@@ -23,6 +25,7 @@ export interface Formatters {
 
 const DATE_LOCALES = { en: enUS, fr, es };
 const PERCENT_SIGNS = { en: '%', fr: '\u00a0%', es: '\u00a0%' };
+const DECIMAL_MARKS = { en: '.', fr: ',', es: ',' };
 const MINUTE_MS = 60_000;
 
 export function createFormatters(language: Language): Formatters {
@@ -41,6 +44,11 @@ export function createFormatters(language: Language): Formatters {
         ? common[language].justNow
         : formatDistanceStrict(moment, now, { locale, addSuffix: true }),
     number: (value) => plain.format(value),
+    // A fourth decimal keeps 1.125 from looking like a thousand and more.
+    typed: (value) =>
+      String(value ?? '')
+        .replace(/\.\d{3}$/, '$&0')
+        .replace('.', DECIMAL_MARKS[language]),
     kg: (value) => `${plain.format(value)}\u00a0kg`,
     percent: (value) => tenths.format(value) + PERCENT_SIGNS[language],
   };

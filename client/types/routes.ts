@@ -1,6 +1,9 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
-import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
 
 import type { ComponentType } from '@shared/schema/deficiency';
 
@@ -14,6 +17,7 @@ export type SiteTabParams = {
 
 export type RootStackParams = {
   SignIn: undefined;
+  Inactive: undefined;
   Sites: undefined;
   /** Without a site id it makes a new site. */
   SiteForm: { siteId?: string } | undefined;
@@ -33,6 +37,8 @@ export type RootStackParams = {
   Settings: undefined;
   Users: undefined;
 };
+
+export type RootNavigation = NativeStackNavigationProp<RootStackParams>;
 
 export type RootScreenProps<Name extends keyof RootStackParams> = NativeStackScreenProps<
   RootStackParams,

@@ -4,9 +4,11 @@ import { capacity } from './capacity';
 import { common } from './common';
 import { dashboard } from './dashboard';
 import { deficiency } from './deficiency';
+import { failures } from './failures';
 import { inspections } from './inspections';
 import { layout } from './layout';
 import { list } from './list';
+import { navigation } from './navigation';
 import { problems } from './problems';
 import { record } from './record';
 import { settings } from './settings';
@@ -22,9 +24,11 @@ export const messages = {
   common,
   dashboard,
   deficiency,
+  failures,
   inspections,
   layout,
   list,
+  navigation,
   problems,
   record,
   settings,

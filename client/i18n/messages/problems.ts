@@ -41,6 +41,7 @@ export const problems = defineMessages({
       reason_required: 'Un motif est requis',
       skip_reason_required: 'Un motif est requis pour les travées non vérifiées',
       inspection_completed: 'L’inspection est déjà terminée',
+      held_back: 'En attente d’une modification précédente qui a été refusée',
     },
     number: {
       required: 'Saisissez un nombre',
@@ -75,6 +76,7 @@ export const problems = defineMessages({
       reason_required: 'Se requiere un motivo',
       skip_reason_required: 'Se requiere un motivo para los módulos sin revisar',
       inspection_completed: 'La inspección ya está completada',
+      held_back: 'A la espera de un cambio anterior que fue rechazado',
     },
     number: {
       required: 'Escriba un número',

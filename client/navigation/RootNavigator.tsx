@@ -1,0 +1,66 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { useI18n } from '@/hooks/useI18n';
+import { SettingsScreen } from '@/screens/settings/SettingsScreen';
+import { InactiveScreen } from '@/screens/signIn/InactiveScreen';
+import { SignInScreen } from '@/screens/signIn/SignInScreen';
+import { SiteFormScreen } from '@/screens/sites/SiteFormScreen';
+import { SiteGate } from '@/screens/sites/SiteGate';
+import { SitesScreen } from '@/screens/sites/SitesScreen';
+import { useAppSelector } from '@/store/hooks';
+import { selectCan } from '@/store/selectors';
+import { selectAccess } from '@/store/session';
+import type { RootStackParams } from '@/types/routes';
+
+import { Scene } from './Scene';
+import { SiteTabsNavigator } from './SiteTabsNavigator';
+
+const Stack = createNativeStackNavigator<RootStackParams>();
+
+interface LayoutProps {
+  route: { params?: { siteId?: string } };
+  children: ReactElement;
+}
+
+function layOutScreen({ route, children }: LayoutProps): ReactElement {
+  const siteId = route.params?.siteId;
+  const scene = <Scene>{children}</Scene>;
+  return siteId ? (
+    <SiteGate key={siteId} siteId={siteId}>
+      {scene}
+    </SiteGate>
+  ) : (
+    scene
+  );
+}
+
+export function RootNavigator(): ReactElement {
+  const { t } = useI18n();
+  const access = useAppSelector(selectAccess);
+  const canEditSites = useAppSelector((state) => selectCan(state, 'editLayout'));
+  const animation = useReducedMotion() ? 'none' : 'default';
+
+  return (
+    <Stack.Navigator
+      screenLayout={layOutScreen}
+      screenOptions={({ route }) => ({
+        headerShown: false,
+        animation,
+        title: t(`navigation.screen.${route.name}`),
+      })}
+    >
+      {access === 'signedOut' && <Stack.Screen name="SignIn" component={SignInScreen} />}
+      {access === 'inactive' && <Stack.Screen name="Inactive" component={InactiveScreen} />}
+      {access === 'active' && (
+        <>
+          <Stack.Screen name="Sites" component={SitesScreen} />
+          {canEditSites && <Stack.Screen name="SiteForm" component={SiteFormScreen} />}
+          <Stack.Screen name="Site" component={SiteTabsNavigator} />
+          <Stack.Screen name="Settings" component={SettingsScreen} />
+        </>
+      )}
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,42 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useMemo, type ReactElement } from 'react';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useBreakpoint } from '@/hooks/useBreakpoint';
+import { useI18n } from '@/hooks/useI18n';
+import type { SiteTabParams } from '@/types/routes';
+
+import { Scene } from './Scene';
+import { SiteTabBar } from './SiteTabBar';
+
+const Tab = createBottomTabNavigator<SiteTabParams>();
+
+export function SiteTabsNavigator(): ReactElement {
+  const { t } = useI18n();
+  const isRail = useBreakpoint() === 'wide';
+  const insets = useSafeAreaInsets();
+  // The tab bar already keeps clear of its own edge.
+  const sceneInsets = useMemo(
+    () => ({ ...insets, [isRail ? 'left' : 'bottom']: 0 }),
+    [insets, isRail],
+  );
+
+  return (
+    <Tab.Navigator
+      backBehavior="fullHistory"
+      tabBar={(props) => <SiteTabBar {...props} isRail={isRail} />}
+      screenLayout={({ children }) => (
+        <SafeAreaInsetsContext value={sceneInsets}>
+          <Scene>{children}</Scene>
+        </SafeAreaInsetsContext>
+      )}
+      screenOptions={({ route }) => ({
+        headerShown: false,
+        tabBarPosition: isRail ? 'left' : 'bottom',
+        title: t(`navigation.screen.${route.name}`),
+      })}
+    >
+      {null}
+    </Tab.Navigator>
+  );
+}
