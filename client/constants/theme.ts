@@ -33,6 +33,14 @@ const light = {
   scrim: 'rgba(2, 6, 23, 0.6)',
   viewfinder: '#000000',
   onViewfinder: '#FFFFFF',
+  rackFrame: '#2563A8',
+  rackFrameFar: '#A9C3E0',
+  rackBeam: '#E2703A',
+  rackBeamEdge: '#B9521F',
+  rackSteel: '#8796AB',
+  palletWood: '#B8935F',
+  carton: '#EBDCC3',
+  cartonEdge: '#D6C09B',
 };
 
 export type Palette = typeof light;
@@ -71,6 +79,14 @@ const dark: Palette = {
   scrim: 'rgba(2, 6, 23, 0.72)',
   viewfinder: '#000000',
   onViewfinder: '#FFFFFF',
+  rackFrame: '#4A8AD4',
+  rackFrameFar: '#34547E',
+  rackBeam: '#D06A38',
+  rackBeamEdge: '#9C461B',
+  rackSteel: '#8796AB',
+  palletWood: '#94774E',
+  carton: '#5E574C',
+  cartonEdge: '#7A6F5D',
 };
 
 export const Colors = { light, dark };

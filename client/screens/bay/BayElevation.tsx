@@ -1,0 +1,118 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Touchable } from '@/components/Touchable';
+import { Radius, Sizes } from '@/constants/theme';
+import { useI18n } from '@/hooks/useI18n';
+import { useTheme } from '@/hooks/useTheme';
+import { useBay } from '@/store/bays';
+import { parsePosition } from '@shared/rules/position';
+
+import {
+  measureElevation,
+  partTargets,
+  spotOf,
+  type Elevation,
+  type PartTarget,
+  type RackPart,
+} from './elevationGeometry';
+import { FindingMarkers } from './FindingMarkers';
+import { partName } from './partName';
+import { RackDrawing } from './RackDrawing';
+
+const WIDEST = 600;
+
+interface Props {
+  siteId: string;
+  bayId: string;
+  selected?: RackPart;
+  onPressPart: (part: RackPart) => void;
+}
+
+/** The bay as seen from the aisle. It takes the width on offer and sets its own height. */
+export function BayElevation({ siteId, bayId, selected, onPressPart }: Props): ReactElement {
+  const { t } = useI18n();
+  const view = useBay(siteId, bayId);
+  const [width, setWidth] = useState(0);
+  const rack = useMemo(
+    () => view && measureElevation(width || WIDEST, view.levelCount, view.row.positionCount),
+    [view, width],
+  );
+
+  return (
+    <View
+      role="group"
+      aria-label={t('bay.elevation')}
+      // A screen that another one covers measures 0 in a browser.
+      onLayout={({ nativeEvent: { layout } }) => setWidth(Math.floor(layout.width) || width)}
+      style={[styles.frame, { height: rack?.height }]}
+    >
+      {view && rack && width > 0 && (
+        <>
+          <View aria-hidden style={styles.picture}>
+            <RackDrawing rack={rack} locations={view.locations} blocked={!!view.blockedBy} />
+            {selected && <SelectionRing rack={rack} part={selected} />}
+            <FindingMarkers rack={rack} findings={view.unresolved} />
+          </View>
+          {partTargets(rack).map((target) => (
+            <PartButton
+              key={target.componentType + target.componentPosition}
+              target={target}
+              onPress={onPressPart}
+            />
+          ))}
+        </>
+      )}
+    </View>
+  );
+}
+
+interface PartButtonProps {
+  target: PartTarget;
+  onPress: (part: RackPart) => void;
+}
+
+function PartButton({ target: { area, ...part }, onPress }: PartButtonProps): ReactElement {
+  const { t } = useI18n();
+  const { colors } = useTheme();
+  const [isLit, setLit] = useState(false);
+  return (
+    <Touchable
+      aria-label={partName(t, part)}
+      onPress={() => onPress(part)}
+      onPressIn={() => setLit(true)}
+      onPressOut={() => setLit(false)}
+      onHoverIn={() => setLit(true)}
+      onHoverOut={() => setLit(false)}
+      style={[styles.target, { left: area.x, top: area.y, width: area.width, height: area.height }]}
+    >
+      {isLit && <View style={[styles.light, { backgroundColor: colors.primary }]} />}
+    </Touchable>
+  );
+}
+
+function SelectionRing({ rack, part }: { rack: Elevation; part: RackPart }): ReactElement {
+  const { colors } = useTheme();
+  const { x, y } = spotOf(rack, part.componentType, parsePosition(part.componentPosition) ?? {});
+  const place = { left: x - Sizes.gloveTarget / 2, top: y - Sizes.gloveTarget / 2 };
+  return (
+    <View style={[styles.halo, place, { borderColor: colors.card }]}>
+      <View style={[styles.ring, { borderColor: colors.text }]} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { width: '100%', maxWidth: WIDEST, alignSelf: 'center' },
+  picture: { position: 'absolute', pointerEvents: 'none' },
+  target: { position: 'absolute' },
+  light: { flex: 1, opacity: 0.25, borderRadius: Radius.field },
+  halo: {
+    position: 'absolute',
+    width: Sizes.gloveTarget,
+    height: Sizes.gloveTarget,
+    borderWidth: 3,
+    borderRadius: Radius.pill,
+  },
+  ring: { flex: 1, borderWidth: 4, borderRadius: Radius.pill },
+});

@@ -1,0 +1,69 @@
+import { useMemo } from 'react';
+
+import { rowSafety } from '@shared/rules/blocking';
+import { viewBayLocations, type LocationView } from '@shared/rules/capacity';
+import { bayIdOf, bayIndexOf, placeOf } from '@shared/rules/ids';
+import { bayCode, hasPlace, levelCountOf, standingRows } from '@shared/rules/layout';
+import { effectivePriority, isUnresolved } from '@shared/rules/lifecycle';
+import { contentOf, rowOf, type Finding, type RowContent } from '@shared/rules/siteData';
+import { PRIORITIES } from '@shared/schema/deficiency';
+import type { RackRow } from '@shared/schema/layout';
+
+import { useAppSelector } from './hooks';
+import type { RootState } from './rootReducer';
+import { selectSiteData } from './selectors';
+
+const NO_ROWS: RackRow[] = [];
+
+/** In walking order. */
+export function selectStandingRows(state: RootState, siteId: string): RackRow[] {
+  const data = selectSiteData(state, siteId);
+  return data ? standingRows(data.rows) : NO_ROWS;
+}
+
+export interface BayView {
+  row: RackRow;
+  bay: number;
+  code: string;
+  levelCount: number;
+  locations: LocationView[];
+  /** Worst first. */
+  unresolved: Finding[];
+  closed: Finding[];
+  /** The bay whose High blocks this one: itself or a neighbour. */
+  blockedBy: number | undefined;
+}
+
+const rankOf = (finding: Finding): number => PRIORITIES.indexOf(effectivePriority(finding));
+
+function viewBay(row: RackRow, content: RowContent, bayId: string): BayView | undefined {
+  const shape = { row, bays: content.bays };
+  const bay = bayIndexOf(bayId);
+  if (bayId !== bayIdOf(row.id, bay) || !hasPlace(shape, placeOf(bayId))) return undefined;
+  const findings = [...content.findings.values()]
+    .filter((finding) => finding.bayId === bayId)
+    .sort((a, b) => rankOf(a) - rankOf(b) || Date.parse(b.createdAt) - Date.parse(a.createdAt));
+  return {
+    row,
+    bay,
+    code: bayCode(row.code, bay),
+    levelCount: levelCountOf(shape, bay),
+    locations: viewBayLocations(row, content, bay),
+    unresolved: findings.filter(isUnresolved),
+    closed: findings.filter((finding) => !isUnresolved(finding)),
+    blockedBy: rowSafety(content.findings).blockedBy.get(bay),
+  };
+}
+
+/** Undefined for a bay that the site does not have, or no longer has. */
+export function useBay(siteId: string, bayId: string): BayView | undefined {
+  const row = useAppSelector((state) => {
+    const data = selectSiteData(state, siteId);
+    return data && rowOf(data, bayId);
+  });
+  const content = useAppSelector((state) => {
+    const data = selectSiteData(state, siteId);
+    return data && contentOf(data, bayId);
+  });
+  return useMemo(() => row && content && viewBay(row, content, bayId), [row, content, bayId]);
+}
