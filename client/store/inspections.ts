@@ -1,9 +1,8 @@
-import { passableBays } from '@shared/rules/assessment';
-import { bayIdOf, bayIndexOf, checkIdOf } from '@shared/rules/ids';
+import { findingsByBay } from '@shared/rules/assessment';
+import { bayIndexOf, checkIdOf } from '@shared/rules/ids';
 import { checkResultOf } from '@shared/rules/inspections';
-import { contentOf, type SiteData } from '@shared/rules/siteData';
+import { contentOf, type Finding, type SiteData } from '@shared/rules/siteData';
 import type { CheckResult, Inspection } from '@shared/schema/inspection';
-import type { RackRow } from '@shared/schema/layout';
 import { deletion, upsert } from '@shared/schema/operations';
 
 import type { Command } from './command';
@@ -26,6 +25,18 @@ export function selectCheckResult(
 ): CheckResult | null {
   const data = selectSiteData(state, siteId);
   return data ? checkResultOf(contentOf(data, bayId), inspectionId, bayIndexOf(bayId)) : null;
+}
+
+const NO_FINDINGS: readonly Finding[] = [];
+
+export function selectBayFindings(
+  state: RootState,
+  siteId: string,
+  bayId: string,
+): readonly Finding[] {
+  const data = selectSiteData(state, siteId);
+  const byBay = data && findingsByBay(contentOf(data, bayId).findings);
+  return byBay?.get(bayIndexOf(bayId)) ?? NO_FINDINGS;
 }
 
 function checkVersion(data: SiteData | undefined, inspectionId: string, bayId: string): number {
@@ -68,17 +79,6 @@ export const uncheckBays =
       return deletion('bayCheck', checkIdOf(inspectionId, bayId), version, { inspectionId, bayId });
     });
     return workspace.work.save(siteId, removals);
-  };
-
-/** Gives the ids of the bays that it marked OK, so that exactly those can be undone. */
-export const passRestOfRow =
-  (ref: InspectionRef, row: RackRow): Command<string[]> =>
-  async (dispatch, getState) => {
-    const data = selectSiteData(getState(), ref.siteId);
-    const bays = data ? passableBays(data, ref.inspectionId, row) : [];
-    const bayIds = bays.map((bay) => bayIdOf(row.id, bay));
-    if (bayIds.length > 0) await dispatch(checkBays(ref, bayIds, 'ok'));
-    return bayIds;
   };
 
 export const completeAssessment =

@@ -3,6 +3,7 @@ import type { RackRow } from '../schema/layout';
 import { rowSafety } from './blocking';
 import { bayIndexOf } from './ids';
 import { uncheckedBays } from './inspections';
+import { rowsInWalkingOrder, standingRows } from './layout';
 import { memoByIdentity } from './memo';
 import { contentOf, type Finding, type RowContent, type SiteData } from './siteData';
 
@@ -17,9 +18,32 @@ export interface InspectionCounts extends BayCounts {
 const NO_BAYS: BayCounts = { ok: 0, deficient: 0, skipped: 0, checked: 0, unchecked: 0, total: 0 };
 const COUNT_NAMES = Object.keys(NO_BAYS) as (keyof BayCounts)[];
 
-/** A draft follows today's layout. A completed inspection keeps the bays that it covered. */
+/** Latest first. */
+export function draftInspections(inspections: Iterable<Inspection>): Inspection[] {
+  return [...inspections]
+    .filter(({ state }) => state === 'draft')
+    .sort((a, b) => (a.startedAt + a.id < b.startedAt + b.id ? 1 : -1));
+}
+
+function ranksOf(data: SiteData, inspection: Inspection, row: RackRow): number[] {
+  return contentOf(data, row.id).checks.get(inspection.id)?.ranks ?? [];
+}
+
+/** A draft follows today's layout. A completed inspection keeps what it covered at the time. */
+export function rowsCovered(data: SiteData, inspection: Inspection): RackRow[] {
+  if (inspection.state === 'draft') return standingRows(data.rows);
+  return rowsInWalkingOrder(data.rows).filter((row) =>
+    ranksOf(data, inspection, row).some(Boolean),
+  );
+}
+
+export function baysCovered(data: SiteData, inspection: Inspection, row: RackRow): number[] {
+  if (inspection.state === 'draft') return Array.from({ length: row.bayCount }, (_, at) => at + 1);
+  return ranksOf(data, inspection, row).flatMap((rank, at) => (rank ? at + 1 : []));
+}
+
 export function rowBayCounts(data: SiteData, inspection: Inspection, row: RackRow): BayCounts {
-  const ranks = contentOf(data, row.id).checks.get(inspection.id)?.ranks ?? [];
+  const ranks = ranksOf(data, inspection, row);
   const isDraft = inspection.state === 'draft';
   const standing = row.deleted ? 0 : row.bayCount;
   const counts = { ...NO_BAYS };
@@ -48,6 +72,33 @@ export function inspectionCounts(data: SiteData, inspection: Inspection): Inspec
     sums.recorded += recordedByInspection(contentOf(data, row.id).findings).get(inspection.id) ?? 0;
   }
   return sums;
+}
+
+/** The first other row with unchecked bays, going on from `after` and round to the start. */
+export function nextRowToCheck(
+  data: SiteData,
+  inspection: Inspection,
+  after?: RackRow,
+): RackRow | undefined {
+  if (inspection.state !== 'draft') return undefined;
+  const rows = standingRows(data.rows);
+  const start = rows.findIndex(({ id }) => id === after?.id) + 1;
+  return [...rows.slice(start), ...rows.slice(0, start)].find(
+    (row) => row.id !== after?.id && rowBayCounts(data, inspection, row).unchecked > 0,
+  );
+}
+
+/** Whether it was recorded from the inspection, or rechecked while that was under way. */
+export function wasSeenIn({ id, startedAt, completedAt }: Inspection, finding: Finding): boolean {
+  return (
+    finding.inspectionId === id ||
+    finding.history.some(
+      ({ action, updatedAt }) =>
+        (action === 'still_there' || action === 'worse') &&
+        updatedAt >= startedAt &&
+        updatedAt <= (completedAt ?? updatedAt),
+    )
+  );
 }
 
 /** The unchecked bays that may be marked OK: never one with an unresolved deficiency. */

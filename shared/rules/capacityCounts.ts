@@ -24,26 +24,33 @@ export function locationCountOf({ row, bays }: RowShape): number {
   return levels * row.positionCount;
 }
 
-function countOverloads(shape: RowShape, table: LocationTable): ReadonlyMap<number, number> {
-  const byBay = new Map<number, number>();
-  table.loads.forEach((load, at) => {
+/** The slots of the locations that are over capacity, by bay index. */
+type Overloads = ReadonlyMap<number, readonly number[]>;
+
+function findOverloads(shape: RowShape, { slots, ratings, loads }: LocationTable): Overloads {
+  const byBay = new Map<number, number[]>();
+  loads.forEach((load, at) => {
     if (load === null) return;
-    const place = placeOfSlot(table.slots[at]!);
-    const status = capacityStatus(load, table.ratings[at] ?? bayRating(shape, place.bay));
+    const place = placeOfSlot(slots[at]!);
+    const status = capacityStatus(load, ratings[at] ?? bayRating(shape, place.bay));
     // A shrunken row keeps the values of the locations that it lost.
-    if (status === 'over' && hasPlace(shape, place)) {
-      byBay.set(place.bay, (byBay.get(place.bay) ?? 0) + 1);
-    }
+    if (status !== 'over' || !hasPlace(shape, place)) return;
+    if (!byBay.has(place.bay)) byBay.set(place.bay, []);
+    byBay.get(place.bay)!.push(slots[at]!);
   });
   return byBay;
 }
 
 // Keyed part by part, so that a new finding or check does not rescan a row's loads.
-const overloadsByBay = memoByIdentity((table: LocationTable) =>
+const knownOverloads = memoByIdentity((table: LocationTable) =>
   memoByIdentity((bays: RowContent['bays']) =>
-    memoByIdentity((row: RackRow) => countOverloads({ row, bays }, table)),
+    memoByIdentity((row: RackRow) => findOverloads({ row, bays }, table)),
   ),
 );
+
+export function overloadsOf(row: RackRow, { locations, bays }: RowContent): Overloads {
+  return knownOverloads(locations)(bays)(row);
+}
 
 export function rowCapacityCounts(row: RackRow, content: RowContent): CapacityCounts {
   const shape = { row, bays: content.bays };
@@ -53,9 +60,9 @@ export function rowCapacityCounts(row: RackRow, content: RowContent): CapacityCo
     if (bay >= 1 && bay <= row.bayCount) blocked += levelCountOf(shape, bay) * row.positionCount;
   }
   const counts = { total: locationCountOf(shape), over: 0, blocked, overOrBlocked: blocked };
-  overloadsByBay(content.locations)(content.bays)(row).forEach((over, bay) => {
-    counts.over += over;
-    if (!blockedBy.has(bay)) counts.overOrBlocked += over;
+  overloadsOf(row, content).forEach((slots, bay) => {
+    counts.over += slots.length;
+    if (!blockedBy.has(bay)) counts.overOrBlocked += slots.length;
   });
   return counts;
 }
