@@ -3,12 +3,4 @@ import { exportApp } from './expo';
 // Hermes' compiler has no build for Linux on Arm.
 const bytecode = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
 
-exportApp('dist/native', [
-  '--platform',
-  'ios',
-  '--platform',
-  'android',
-  '--source-maps',
-  'external',
-  ...bytecode,
-]);
+exportApp('dist/native', ['--platform', 'ios', '--platform', 'android', ...bytecode]);

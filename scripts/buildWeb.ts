@@ -1,9 +1,21 @@
+import { mkdirSync, readdirSync, renameSync, rmSync } from 'node:fs';
 import { generateSW } from 'workbox-build';
 
 import { exportApp } from './expo';
 
 const OUTPUT = 'dist/web';
+const SCRIPTS = `${OUTPUT}/_expo/static/js/web`;
+const SOURCE_MAPS = 'dist/web-maps';
 const MEGABYTE = 1_000_000;
+
+/** They hold the source, so they leave the folder that is served. */
+function moveSourceMaps(): void {
+  rmSync(SOURCE_MAPS, { recursive: true, force: true });
+  mkdirSync(SOURCE_MAPS);
+  for (const name of readdirSync(SCRIPTS)) {
+    if (name.endsWith('.map')) renameSync(`${SCRIPTS}/${name}`, `${SOURCE_MAPS}/${name}`);
+  }
+}
 
 async function writeServiceWorker(): Promise<void> {
   const { count, size, warnings } = await generateSW({
@@ -29,4 +41,5 @@ async function writeServiceWorker(): Promise<void> {
 }
 
 exportApp(OUTPUT, ['--platform', 'web']);
+moveSourceMaps();
 void writeServiceWorker();

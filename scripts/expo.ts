@@ -15,7 +15,7 @@ export const QUIET_EXPO_ENV: Record<string, string> = {
 export function exportApp(outputDir: string, options: string[]): void {
   const { status } = spawnSync(
     process.execPath,
-    [EXPO_CLI, 'export', '--output-dir', outputDir, ...options],
+    [EXPO_CLI, 'export', '--output-dir', outputDir, '--source-maps', 'external', ...options],
     { stdio: 'inherit', env: { ...process.env, ...QUIET_EXPO_ENV, NODE_ENV: 'production' } },
   );
   if (status !== 0) process.exit(1);

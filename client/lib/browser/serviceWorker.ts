@@ -6,23 +6,21 @@ import { onForeground } from '../foreground';
 
 const CHECK_EVERY_MS = 60 * 60_000;
 
-/** Lets the app open offline. A new version replaces the app's files and touches no stored work. */
+/**
+ * Lets the app open offline. A new version waits until it is applied or the app is closed. It then
+ * replaces the app's files and touches no stored work.
+ */
 export function installServiceWorker(): AppUpdates | undefined {
   // Some private windows have none, and the app then works for as long as it stays open.
   if (!('serviceWorker' in navigator)) return undefined;
 
   const workbox = new Workbox('/sw.js');
 
-  function apply(): void {
-    workbox.addEventListener('controlling', () => window.location.reload());
-    workbox.messageSkipWaiting();
-  }
-
   const ready = new Promise((resolve) => {
     workbox.addEventListener('waiting', (event) => {
-      // At start nothing is typed yet, so there is no need to ask.
-      if (event.wasWaitingBeforeRegister) apply();
-      else resolve(event);
+      // Every tab follows, since the old version's files are then gone.
+      workbox.addEventListener('controlling', () => window.location.reload());
+      resolve(event);
     });
   });
 
@@ -33,5 +31,5 @@ export function installServiceWorker(): AppUpdates | undefined {
   window.addEventListener('online', check);
   setInterval(check, CHECK_EVERY_MS);
 
-  return { ready, apply };
+  return { ready, apply: () => workbox.messageSkipWaiting() };
 }

@@ -1,0 +1,67 @@
+import { launchOptions } from './support/chromium';
+import { expect, expectAccessible, test } from './support';
+
+test('Chromium finds the app fit to install on a home screen', async ({ playwright, server }) => {
+  // An ordinary test context counts as a private window, where nothing can be installed.
+  const profile = await playwright.chromium.launchPersistentContext('', launchOptions);
+  const page = await profile.newPage();
+  await page.goto(server.url);
+  const devTools = await profile.newCDPSession(page);
+
+  expect(await devTools.send('Page.getAppManifest')).toMatchObject({
+    errors: [],
+    manifest: { name: 'Rackwalk' },
+  });
+  expect(await devTools.send('Page.getInstallabilityErrors')).toEqual({ installabilityErrors: [] });
+  await profile.close();
+});
+
+test('the app opens offline from a cache that holds its own files only', async ({
+  org,
+  device,
+}) => {
+  const tablet = await device(org.admin);
+  await expect(tablet.page.getByText('No warehouses yet')).toBeVisible();
+  await tablet.goOffline();
+  const failed: string[] = [];
+  tablet.context.on('page', (page) =>
+    page.on('requestfailed', (request) => failed.push(request.url())),
+  );
+
+  const page = await tablet.reopen('/app/sites');
+  await expect(page.getByText('No warehouses yet')).toBeVisible();
+  expect(failed).toEqual([]);
+
+  const cached = await page.evaluate(async () => {
+    const opened = await Promise.all((await caches.keys()).map((name) => caches.open(name)));
+    const requests = await Promise.all(opened.map((cache) => cache.keys()));
+    return requests.flat().map(({ url }) => new URL(url).pathname);
+  });
+  const appFile = /\.(html|js|css|png|ico|webmanifest)$|\/(Feather|Nunito_\w+)\.\w+\.ttf$/;
+  expect(cached.filter((path) => !appFile.test(path))).toEqual([]);
+  await expect(page.goto('/health')).rejects.toThrow('ERR_INTERNET_DISCONNECTED');
+});
+
+test('a second tab waits, and takes over when the first closes', async ({ org, device }) => {
+  const { page: first, context } = await device(org.admin);
+  const second = await context.newPage();
+  await second.goto('/');
+  await expect(second.getByText('Rackwalk is open in another tab')).toBeVisible();
+  await expectAccessible(second);
+
+  await first.close();
+  await expect(second.getByText('No warehouses yet')).toBeVisible();
+});
+
+test('a page on plain HTTP says that HTTPS is needed', async ({ page, server }) => {
+  // Browsers trust the loopback address, so the server's answers are handed over under a name.
+  const origin = 'http://rackwalk.invalid';
+  await page.route(`${origin}/**`, async (route) => {
+    const url = route.request().url().replace(origin, server.url);
+    await route.fulfill({ response: await route.fetch({ url }) });
+  });
+  await page.goto(origin);
+
+  await expect(page.getByText('Rackwalk needs HTTPS')).toBeVisible();
+  await expect(page.getByRole('textbox')).toHaveCount(0);
+});
