@@ -1,4 +1,5 @@
 import type { ServerContext } from '../context';
+import { deleteAbandonedUploads } from './photos/files';
 import { deleteExpiredSessions } from './sessions';
 import { deleteOldSignInCodes } from './signInCodes';
 import { deleteExpiredSsoCodes } from './sso';
@@ -9,6 +10,7 @@ export async function cleanUp(context: ServerContext): Promise<void> {
     await deleteOldSignInCodes(context);
     await deleteExpiredSsoCodes(context);
     await deleteExpiredSessions(context);
+    await deleteAbandonedUploads(context.settings.PHOTO_DIR, context.now());
   } catch (err) {
     context.log.warn({ err }, 'clean-up failed');
   }

@@ -1,0 +1,107 @@
+/** Moves the records that travel by sync between their wire form and their tables. */
+import { getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
+import type { PgColumn } from 'drizzle-orm/pg-core';
+
+import type { FieldStamps } from '@shared/rules/apply/stamps';
+import { changeSchema, type Change, type Entity, type RecordOf } from '@shared/schema/records';
+
+import { insertRows, replacingBy } from './bulk';
+import type { Queries } from './connection';
+import { deficiencies, historyEntries, photos } from './schema/deficiencies';
+import { bayChecks, inspections } from './schema/inspections';
+import { bays, palletLocations, rackRows, sites } from './schema/layout';
+import { conflicts } from './schema/sync';
+
+export const TABLES = {
+  site: sites,
+  rackRow: rackRows,
+  bay: bays,
+  palletLocation: palletLocations,
+  inspection: inspections,
+  bayCheck: bayChecks,
+  deficiency: deficiencies,
+  photo: photos,
+  history: historyEntries,
+  conflict: conflicts,
+} satisfies Record<Entity, unknown>;
+
+/** Parents first. */
+export const ENTITIES = Object.keys(TABLES) as Entity[];
+
+/** What the server keeps beside a record, where its table has the column. */
+export interface Bookkeeping {
+  changeNumber: number;
+  stamps?: FieldStamps | null;
+  rowKey?: string;
+}
+
+export type Records<Extra = unknown> = { [E in Entity]: (RecordOf<E> & Extra)[] };
+
+/** For each entity to read, what follows `where`. */
+export type Selection = Partial<Record<Entity, SQL>>;
+
+const FIELDS = Object.fromEntries(
+  changeSchema.options.map(({ shape }) => [shape.entity.value, Object.keys(shape.record.shape)]),
+) as Record<Entity, string[]>;
+
+export function siteColumn(entity: Entity): PgColumn {
+  return entity === 'site' ? sites.id : TABLES[entity].siteId;
+}
+
+function columnsOf(entity: Entity, extras: readonly (keyof Bookkeeping)[]): [string, PgColumn][] {
+  const wanted = [...FIELDS[entity], ...extras];
+  const columns = Object.entries(getTableColumns(TABLES[entity]));
+  return columns.filter(([field]) => wanted.includes(field));
+}
+
+function wireField([field, column]: [string, PgColumn]): string {
+  const name = `"${toSnakeCase(field)}"`;
+  return column.getSQLType().startsWith('timestamp')
+    ? `to_char(${name} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as "${field}"`
+    : `${name} as "${field}"`;
+}
+
+/** Reads from any number of tables in one statement, and so from one snapshot. */
+export async function readRecords<Extra extends keyof Bookkeeping = never>(
+  db: Queries,
+  selection: Selection,
+  ...extras: Extra[]
+): Promise<Records<Pick<Bookkeeping, Extra>>> {
+  const lists = ENTITIES.filter((entity) => selection[entity]).map((entity) => {
+    const fields = columnsOf(entity, extras).map(wireField);
+    if (entity === 'site') fields.push('id as "siteId"');
+    return sql`(
+      select json_agg(found)
+      from (select ${sql.raw(fields.join())} from ${TABLES[entity]} where ${selection[entity]}) found
+    ) as ${sql.identifier(entity)}`;
+  });
+  const [found] = lists.length
+    ? (await db.execute(sql`select ${sql.join(lists, sql`, `)}`)).rows
+    : [];
+  const records = Object.fromEntries(ENTITIES.map((entity) => [entity, found?.[entity] ?? []]));
+  return records as Records<Pick<Bookkeeping, Extra>>;
+}
+
+/** Parents first. */
+export function asChanges<Extra>(records: Records<Extra>): (Change & { record: Extra })[] {
+  return ENTITIES.flatMap((entity) =>
+    records[entity].map((record) => ({ entity, record }) as Change & { record: Extra }),
+  );
+}
+
+export type StoredRecord = Change['record'] & Bookkeeping;
+
+const BOOKKEEPING = ['changeNumber', 'stamps', 'rowKey'] as const;
+
+/** Fails with a unique violation if someone else has created one of them meanwhile. */
+export function insertRecords(entity: Entity, records: readonly StoredRecord[]): SQL {
+  return insertRows(TABLES[entity], Object.fromEntries(columnsOf(entity, BOOKKEEPING)), records);
+}
+
+export function replaceRecords(entity: Entity, records: readonly StoredRecord[]): SQL {
+  const key = entity === 'bayCheck' ? ['inspectionId', 'bayId'] : ['id'];
+  const fields = columnsOf(entity, BOOKKEEPING).map(([field]) => field);
+  const changing = fields.filter((field) => field !== 'id' && field !== 'siteId');
+  return sql`${insertRecords(entity, records)} ${replacingBy(key, changing)}`;
+}
