@@ -9,6 +9,7 @@ import { SignInScreen } from '@/screens/signIn/SignInScreen';
 import { SiteFormScreen } from '@/screens/sites/SiteFormScreen';
 import { SiteGate } from '@/screens/sites/SiteGate';
 import { SitesScreen } from '@/screens/sites/SitesScreen';
+import { UsersScreen } from '@/screens/users/UsersScreen';
 import { useAppSelector } from '@/store/hooks';
 import { selectCan } from '@/store/selectors';
 import { selectAccess } from '@/store/session';
@@ -40,6 +41,7 @@ export function RootNavigator(): ReactElement {
   const { t } = useI18n();
   const access = useAppSelector(selectAccess);
   const canEditSites = useAppSelector((state) => selectCan(state, 'editLayout'));
+  const canManageUsers = useAppSelector((state) => selectCan(state, 'manageUsers'));
   const animation = useReducedMotion() ? 'none' : 'default';
 
   return (
@@ -59,6 +61,7 @@ export function RootNavigator(): ReactElement {
           {canEditSites && <Stack.Screen name="SiteForm" component={SiteFormScreen} />}
           <Stack.Screen name="Site" component={SiteTabsNavigator} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
+          {canManageUsers && <Stack.Screen name="Users" component={UsersScreen} />}
         </>
       )}
     </Stack.Navigator>

@@ -4,6 +4,8 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 
 import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { useI18n } from '@/hooks/useI18n';
+import { CapacityScreen } from '@/screens/capacity/CapacityScreen';
+import { InspectionsScreen } from '@/screens/inspections/InspectionsScreen';
 import type { SiteTabParams } from '@/types/routes';
 
 import { Scene } from './Scene';
@@ -36,7 +38,8 @@ export function SiteTabsNavigator(): ReactElement {
         title: t(`navigation.screen.${route.name}`),
       })}
     >
-      {null}
+      <Tab.Screen name="Inspections" component={InspectionsScreen} />
+      <Tab.Screen name="Capacity" component={CapacityScreen} />
     </Tab.Navigator>
   );
 }

@@ -2,6 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { viewLocation } from '@shared/rules/capacity';
 import { capacityCounts, type CapacityCounts } from '@shared/rules/capacityCounts';
+import type { CapacityFilter } from '@shared/rules/capacityTable';
 import { bayIdOf, slotOf, type Place } from '@shared/rules/ids';
 import { storedLocation, type RowContent } from '@shared/rules/siteData';
 import type { PalletLocationFields, RackRow } from '@shared/schema/layout';
@@ -10,12 +11,6 @@ import { upsert } from '@shared/schema/operations';
 import { changedFields, type Command } from './command';
 import type { RootState } from './rootReducer';
 import { selectSiteData } from './selectors';
-
-export interface CapacityFilter {
-  over: boolean;
-  blocked: boolean;
-  search: string;
-}
 
 const NO_FILTER: CapacityFilter = { over: false, blocked: false, search: '' };
 

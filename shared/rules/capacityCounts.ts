@@ -67,14 +67,17 @@ export function rowCapacityCounts(row: RackRow, content: RowContent): CapacityCo
   return counts;
 }
 
-export const capacityCounts = memoByIdentity((data: SiteData): CapacityCounts => {
+export function sumCounts(parts: CapacityCounts[]): CapacityCounts {
   const sums = { total: 0, over: 0, blocked: 0, overOrBlocked: 0 };
-  for (const row of standingRows(data.rows)) {
-    const counts = rowCapacityCounts(row, contentOf(data, row.id));
+  for (const counts of parts) {
     sums.total += counts.total;
     sums.over += counts.over;
     sums.blocked += counts.blocked;
     sums.overOrBlocked += counts.overOrBlocked;
   }
   return sums;
-});
+}
+
+export const capacityCounts = memoByIdentity((data: SiteData): CapacityCounts =>
+  sumCounts(standingRows(data.rows).map((row) => rowCapacityCounts(row, contentOf(data, row.id)))),
+);

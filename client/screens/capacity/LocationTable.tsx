@@ -1,0 +1,51 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Radius, Spacing } from '@/constants/theme';
+import { useBreakpoint } from '@/hooks/useBreakpoint';
+import { useTheme } from '@/hooks/useTheme';
+import type { LocationView } from '@shared/rules/capacity';
+import type { LocationMatches } from '@shared/rules/capacityTable';
+
+import { ColumnHeadings, LocationRow } from './LocationRow';
+
+// The list keeps a layout per item, so it is handed only as many as the user has scrolled to.
+const PAGE_SIZE = 500;
+const SCREENS_AHEAD = 8;
+
+interface Props {
+  matches: LocationMatches;
+  onEdit?: (location: LocationView) => void;
+}
+
+export function LocationTable({ matches, onEdit }: Props): ReactElement {
+  const { colors } = useTheme();
+  const isPhone = useBreakpoint() === 'phone';
+  const [limit, setLimit] = useState(PAGE_SIZE);
+  const listed = useMemo(() => matches.first(limit), [matches, limit]);
+  const surface = { backgroundColor: colors.card, borderColor: colors.hairline };
+
+  return (
+    <View style={[styles.table, !isPhone && styles.framed, surface]}>
+      {!isPhone && <ColumnHeadings editable={!!onEdit} />}
+      <FlashList
+        testID="location-table"
+        // Rows that cannot be edited take no focus, so the keyboard scrolls the list itself.
+        tabIndex={onEdit ? undefined : 0}
+        data={listed}
+        keyExtractor={({ row, slot }) => row.id + slot}
+        renderItem={({ item }) => <LocationRow {...item} stacked={isPhone} onPress={onEdit} />}
+        onEndReached={() => setLimit(listed.length + PAGE_SIZE)}
+        onEndReachedThreshold={SCREENS_AHEAD}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  table: { flex: 1, borderTopWidth: 1, overflow: 'hidden' },
+  framed: { margin: Spacing.lg, marginTop: 0, borderWidth: 1, borderRadius: Radius.card },
+});
