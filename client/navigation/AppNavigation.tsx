@@ -3,6 +3,7 @@ import { hide as hideSplash } from 'expo-splash-screen';
 import { useEffect, useMemo, type ReactElement } from 'react';
 
 import { useTheme } from '@/hooks/useTheme';
+import { HighPrompt } from '@/screens/deficiency/HighPrompt';
 import { UnreadableScreen } from '@/screens/signIn/UnreadableScreen';
 import { useAppSelector } from '@/store/hooks';
 
@@ -35,6 +36,7 @@ export function AppNavigation(): ReactElement | null {
   return (
     <NavigationContainer linking={linking} theme={theme} documentTitle={DOCUMENT_TITLE}>
       <RootNavigator />
+      <HighPrompt />
     </NavigationContainer>
   );
 }

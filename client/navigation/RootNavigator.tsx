@@ -3,6 +3,9 @@ import type { ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { useI18n } from '@/hooks/useI18n';
+import { DeficiencyScreen } from '@/screens/deficiency/DeficiencyScreen';
+import { EditDeficiencyScreen } from '@/screens/record/EditDeficiencyScreen';
+import { RecordDeficiencyScreen } from '@/screens/record/RecordDeficiencyScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { InactiveScreen } from '@/screens/signIn/InactiveScreen';
 import { SignInScreen } from '@/screens/signIn/SignInScreen';
@@ -60,6 +63,9 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="Sites" component={SitesScreen} />
           {canEditSites && <Stack.Screen name="SiteForm" component={SiteFormScreen} />}
           <Stack.Screen name="Site" component={SiteTabsNavigator} />
+          <Stack.Screen name="RecordDeficiency" component={RecordDeficiencyScreen} />
+          <Stack.Screen name="Deficiency" component={DeficiencyScreen} />
+          <Stack.Screen name="EditDeficiency" component={EditDeficiencyScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           {canManageUsers && <Stack.Screen name="Users" component={UsersScreen} />}
         </>

@@ -5,9 +5,11 @@ import { Refusal } from '@shared/rules/refusals';
 import {
   contentOf,
   DEFAULT_MEDIUM_DUE_DAYS,
+  EMPTY_ROW,
   findFinding,
   rowOf,
   type Finding,
+  type RowContent,
 } from '@shared/rules/siteData';
 import type { Deficiency, DeficiencyActions, Recheck } from '@shared/schema/deficiency';
 import type { RackRow } from '@shared/schema/layout';
@@ -31,6 +33,11 @@ export function selectRowOfBay(
 ): RackRow | undefined {
   const data = selectSiteData(state, siteId);
   return data && rowOf(data, bayId);
+}
+
+export function selectRowContent(state: RootState, row: RackRow): RowContent {
+  const data = selectSiteData(state, row.siteId);
+  return data ? contentOf(data, row.id) : EMPTY_ROW;
 }
 
 export function selectMediumDueDays(state: RootState, siteId: string): number {
@@ -62,10 +69,9 @@ export const moveFinding =
   (finding: Deficiency, bayId: string): Command =>
   async (_dispatch, getState, engine) => {
     const { siteId, id, version, componentPosition } = finding;
-    const data = selectSiteData(getState(), siteId);
-    const row = data && rowOf(data, bayId);
+    const row = selectRowOfBay(getState(), { siteId, bayId });
     if (!row) throw new Refusal('not_found');
-    const shape = { row, bays: contentOf(data, bayId).bays };
+    const shape = { row, bays: selectRowContent(getState(), row).bays };
     const place = changedFields(finding, placeInBay(shape, bayId, componentPosition));
     await engine.workspace.work.save(siteId, [upsert('deficiency', id, version, place)]);
   };

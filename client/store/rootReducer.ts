@@ -3,11 +3,15 @@ import { combineReducers, type Reducer } from '@reduxjs/toolkit';
 import { capacityFiltersReducer } from './capacity';
 import { engineChanged, engineReducer } from './engineSlice';
 import { filtersReducer } from './filters';
+import { findingFormsReducer } from './findingForms';
+import { highPromptReducer } from './highPrompt';
 
 const slices = combineReducers({
   capacityFilters: capacityFiltersReducer,
   engine: engineReducer,
   filters: filtersReducer,
+  findingForms: findingFormsReducer,
+  highPrompt: highPromptReducer,
 });
 
 export type RootState = ReturnType<typeof slices>;

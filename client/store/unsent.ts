@@ -1,6 +1,7 @@
 import type { QueueItem } from '@/types/engine';
 import { memoByIdentity } from '@shared/rules/memo';
 
+import type { PhotoRef } from './photos';
 import type { RootState } from './rootReducer';
 
 const unsentFindingIds = memoByIdentity((queue: QueueItem[]): ReadonlySet<string> => {
@@ -17,7 +18,12 @@ export function selectUnsentFindingIds({ engine }: RootState): ReadonlySet<strin
   return unsentFindingIds(engine.queue);
 }
 
-/** Leaves photos aside: a manager can act on a finding before they arrive. */
-export function selectHasReachedServer({ engine }: RootState, deficiencyId: string): boolean {
-  return !engine.queue.some(({ operation }) => operation.entityId === deficiencyId);
+/** Whether a record's own changes are all sent. A finding can be acted on before its photos arrive. */
+export function selectHasReachedServer({ engine }: RootState, recordId: string): boolean {
+  return !engine.queue.some(({ operation }) => operation.entityId === recordId);
+}
+
+/** Whether a photo is recorded, but its picture is still on another device. */
+export function selectIsPhotoAwaited(state: RootState, photo: PhotoRef): boolean {
+  return photo.remoteKey === null && selectHasReachedServer(state, photo.id);
 }

@@ -94,6 +94,8 @@ export interface PlatformFeatures {
   openSystemSettings?(): Promise<void>;
   /** Resolves with the temporary addresses of the chosen images. */
   chooseImageFiles?(): Promise<string[]>;
+  /** Resolves once the camera on screen gives pictures at its full size. */
+  prepareCamera?(): Promise<void>;
   updates?: AppUpdates;
 }
 

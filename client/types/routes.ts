@@ -29,6 +29,8 @@ export type RootStackParams = {
     inspectionId?: string;
     componentType?: ComponentType;
     componentPosition?: string;
+    /** Resumes this unsaved form. */
+    draftId?: string;
   };
   Deficiency: { siteId: string; deficiencyId: string };
   EditDeficiency: { siteId: string; deficiencyId: string; status?: 'repaired' };

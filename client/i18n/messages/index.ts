@@ -2,13 +2,16 @@ import { bay } from './bay';
 import { browser } from './browser';
 import { capacity } from './capacity';
 import { common } from './common';
+import { damage } from './damage';
 import { dashboard } from './dashboard';
 import { deficiency } from './deficiency';
 import { failures } from './failures';
+import { history } from './history';
 import { inspections } from './inspections';
 import { layout } from './layout';
 import { list } from './list';
 import { navigation } from './navigation';
+import { photos } from './photos';
 import { problems } from './problems';
 import { record } from './record';
 import { settings } from './settings';
@@ -22,13 +25,16 @@ export const messages = {
   browser,
   capacity,
   common,
+  damage,
   dashboard,
   deficiency,
   failures,
+  history,
   inspections,
   layout,
   list,
   navigation,
+  photos,
   problems,
   record,
   settings,

@@ -8,12 +8,13 @@ import { chooseImageFiles } from './chooseImageFiles';
 import { connectivity } from './connectivity';
 import { images } from './images';
 import { createPhotoFiles } from './photoFiles';
+import { prepareCamera } from './prepareCamera';
 import { createSecrets } from './secrets';
 import { installServiceWorker } from './serviceWorker';
 
 export function createBrowserFeatures(): PlatformFeatures {
   // Only a built app has a service worker.
-  return { chooseImageFiles, updates: __DEV__ ? undefined : installServiceWorker() };
+  return { chooseImageFiles, prepareCamera, updates: __DEV__ ? undefined : installServiceWorker() };
 }
 
 export function createBrowserAdapters(): EngineAdapters {

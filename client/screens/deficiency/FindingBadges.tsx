@@ -19,12 +19,14 @@ interface Props {
 export function FindingBadges({ finding, now }: Props): ReactElement {
   const { t } = useI18n();
   const dueDays = useAppSelector((state) => selectMediumDueDays(state, finding.siteId));
+  // `now` can be a minute old, and a High is due from the moment that it is saved.
+  const moment = Math.max(now, Date.parse(finding.updatedAt));
   return (
     <View style={styles.badges}>
       <PriorityBadge priority={effectivePriority(finding)} />
       <StatusBadge status={finding.status} />
       {finding.needsReview && <Badge tone="high" icon="flag" label={t('deficiency.needsReview')} />}
-      {isOverdue(finding, dueDays, now) && (
+      {isOverdue(finding, dueDays, moment) && (
         <Badge tone="high" icon="clock" label={t('deficiency.overdue')} />
       )}
     </View>

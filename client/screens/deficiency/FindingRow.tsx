@@ -6,7 +6,7 @@ import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
 import { Spacing } from '@/constants/theme';
 import { useI18n } from '@/hooks/useI18n';
-import { useMinute } from '@/hooks/useMinute';
+import { useNow } from '@/hooks/useNow';
 import { useAppSelector } from '@/store/hooks';
 import { selectUnsentFindingIds } from '@/store/unsent';
 import { placeCode, placeOfFinding } from '@shared/rules/layout';
@@ -32,7 +32,7 @@ export const FindingRow = memo(function FindingRow({
   onPress,
 }: Props): ReactElement {
   const { t, format } = useI18n();
-  const now = useMinute();
+  const now = useNow();
   const isUnsent = useAppSelector((state) => selectUnsentFindingIds(state).has(finding.id));
   const code = placeCode(rowCode, placeOfFinding(finding));
 

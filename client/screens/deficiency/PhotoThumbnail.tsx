@@ -7,6 +7,9 @@ import { Radius } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import { usePhotoUri, type PhotoRef } from '@/store/photos';
 
+/** Three fit across a card on a phone. */
+export const PHOTO_TILE_SIZE = 96;
+
 interface Props {
   /** Without one, the tile shows that there is no photo. */
   photo: PhotoRef | undefined;

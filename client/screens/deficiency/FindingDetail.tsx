@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+
+import { Card } from '@/components/Card';
+import { FormScroll } from '@/components/FormScroll';
+import { useI18n } from '@/hooks/useI18n';
+import type { FindingKey } from '@/store/highPrompt';
+import { effectivePriority, isClosed, isUnresolved } from '@shared/rules/lifecycle';
+
+import { FindingActions } from './FindingActions';
+import { FindingHistory } from './FindingHistory';
+import { FindingSummary } from './FindingSummary';
+import { HighAdvice } from './HighAdvice';
+import { MissingFinding } from './MissingFinding';
+import { RecheckButtons } from './RecheckButtons';
+import { ReviewCard } from './ReviewCard';
+import { useFinding } from './useFinding';
+
+export function FindingDetail(key: FindingKey): ReactElement {
+  const { t } = useI18n();
+  const found = useFinding(key);
+  if (!found) return <MissingFinding />;
+
+  const { finding } = found;
+  const isBlocking = isUnresolved(finding) && effectivePriority(finding) === 'high';
+  return (
+    <FormScroll key={finding.id}>
+      {finding.needsReview && <ReviewCard finding={finding} />}
+      <FindingSummary {...found}>{isBlocking && <HighAdvice {...found} />}</FindingSummary>
+      {!isClosed(finding.status) && (
+        <Card title={t('deficiency.recheck.title')}>
+          <RecheckButtons finding={finding} />
+        </Card>
+      )}
+      <FindingActions finding={finding} />
+      <FindingHistory finding={finding} />
+    </FormScroll>
+  );
+}

@@ -1,0 +1,25 @@
+import { createContext, useContext } from 'react';
+
+import type { Entries, FindingForm } from '@/store/findingForms';
+import type { Finding } from '@shared/rules/siteData';
+import type { RackRow } from '@shared/schema/layout';
+
+import type { FormReading } from './readForm';
+
+/** What the parts of an open form share. Errors are empty until the user tries to save. */
+export interface OpenForm extends FormReading {
+  form: FindingForm;
+  /** Absent while a new finding is recorded. */
+  finding?: Finding;
+  row: RackRow;
+  bayId: string;
+  edit: (edits: Partial<Entries>) => void;
+}
+
+export const FormContext = createContext<OpenForm | null>(null);
+
+export function useOpenForm(): OpenForm {
+  const open = useContext(FormContext);
+  if (!open) throw new Error('This part belongs inside a finding’s form.');
+  return open;
+}

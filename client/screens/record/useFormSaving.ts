@@ -1,0 +1,57 @@
+import { useState } from 'react';
+
+import { haptics } from '@/components/haptics';
+import { toast } from '@/components/Toast';
+import { useAction } from '@/hooks/useAction';
+import { useI18n } from '@/hooks/useI18n';
+import type { FindingForm } from '@/store/findingForms';
+import { saveForm } from '@/store/formSaving';
+import type { Deficiency } from '@shared/schema/deficiency';
+
+import type { FormErrors, FormReading } from './readForm';
+
+interface Saveable extends FormReading {
+  form: FindingForm;
+  finding?: Deficiency;
+}
+
+export interface FormSaving {
+  save: () => void;
+  wasTried: boolean;
+  /** Why the last try saved nothing. */
+  error: string | null;
+  /** While set, `save` confirms the lowering of a High. */
+  isAskingToLower: boolean;
+  keepHigh: () => void;
+}
+
+export function useFormSaving(
+  { form, finding, fields, errors }: Saveable,
+  inspectionId?: string,
+): FormSaving {
+  const { t } = useI18n();
+  const { run, error } = useAction();
+  const [wasTried, setTried] = useState(false);
+  const [isAskingToLower, setAskingToLower] = useState(false);
+
+  const save = (): void => {
+    const mustAsk = !isAskingToLower && finding?.priority === 'high' && !!fields?.priority;
+    setTried(true);
+    setAskingToLower(mustAsk);
+    if (!fields) return haptics.error();
+    if (!mustAsk)
+      void run(saveForm(form, fields, inspectionId), () => toast.success(t('common.saved')));
+  };
+
+  // The field at fault can be out of view, so it is named beside the Save button too.
+  const faulty = (Object.keys(errors) as (keyof FormErrors)[])
+    .filter((field) => errors[field])
+    .map((field) => t(`record.field.${field}`));
+  return {
+    save,
+    wasTried,
+    error: wasTried && !fields ? t('record.incomplete', { fields: faulty.join(', ') }) : error,
+    isAskingToLower,
+    keepHigh: () => setAskingToLower(false),
+  };
+}
