@@ -6,6 +6,7 @@ import { useI18n } from '@/hooks/useI18n';
 import { DeficiencyScreen } from '@/screens/deficiency/DeficiencyScreen';
 import { EditDeficiencyScreen } from '@/screens/record/EditDeficiencyScreen';
 import { RecordDeficiencyScreen } from '@/screens/record/RecordDeficiencyScreen';
+import { AssessmentScreen } from '@/screens/inspections/AssessmentScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { InactiveScreen } from '@/screens/signIn/InactiveScreen';
 import { SignInScreen } from '@/screens/signIn/SignInScreen';
@@ -63,6 +64,7 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="Sites" component={SitesScreen} />
           {canEditSites && <Stack.Screen name="SiteForm" component={SiteFormScreen} />}
           <Stack.Screen name="Site" component={SiteTabsNavigator} />
+          <Stack.Screen name="Assessment" component={AssessmentScreen} />
           <Stack.Screen name="RecordDeficiency" component={RecordDeficiencyScreen} />
           <Stack.Screen name="Deficiency" component={DeficiencyScreen} />
           <Stack.Screen name="EditDeficiency" component={EditDeficiencyScreen} />
