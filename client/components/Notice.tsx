@@ -48,6 +48,7 @@ export function Notice({ kind, message, title, icon, action, style }: Props): Re
 
 const styles = StyleSheet.create({
   notice: {
+    alignSelf: 'stretch',
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

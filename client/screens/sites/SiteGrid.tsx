@@ -10,6 +10,7 @@ import { Spacing } from '@/constants/theme';
 import { useAction } from '@/hooks/useAction';
 import { useI18n } from '@/hooks/useI18n';
 import { useNow } from '@/hooks/useNow';
+import { UpdateNotice } from '@/screens/browser/UpdateNotice';
 import { useAppSelector } from '@/store/hooks';
 import { selectCan } from '@/store/selectors';
 import { refreshSites } from '@/store/sites';
@@ -39,6 +40,7 @@ export function SiteGrid({ sites, onNewSite }: Props): ReactElement {
 
   const header = (
     <View style={styles.header}>
+      <UpdateNotice />
       {seesAllSites && sites.length > 1 && <SiteTotals sites={sites} />}
       <View style={styles.heading}>
         <View style={styles.titles}>

@@ -9,6 +9,7 @@ import { useI18n } from '@/hooks/useI18n';
 import { describeProblem } from '@/i18n/describeProblem';
 import { OfflineBanner } from '@/navigation/OfflineBanner';
 import { SyncButton } from '@/navigation/SyncButton';
+import { UpdateNotice } from '@/screens/browser/UpdateNotice';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectCan, selectUser } from '@/store/selectors';
 import { refreshSites, selectSitesWorstFirst } from '@/store/sites';
@@ -80,6 +81,8 @@ function Sites({ onNewSite }: { onNewSite?: () => void }): ReactElement {
           ? { label: t('sites.newSite'), icon: 'plus', onPress: onNewSite }
           : { label: t('signIn.checkAgain'), icon: 'refresh-cw', onPress: handleRefresh }
       }
-    />
+    >
+      <UpdateNotice />
+    </EmptyState>
   );
 }
