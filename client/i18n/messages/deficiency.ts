@@ -2,7 +2,7 @@ import { defineMessages } from '../defineMessages';
 
 export const deficiency = defineMessages({
   en: {
-    title: 'Deficiency',
+    whereInBay: 'Where it is',
     missingTitle: 'This deficiency is not on this device',
     missingMessage: 'If someone has just recorded it, it will show here after the next sync.',
     position: {
@@ -21,7 +21,6 @@ export const deficiency = defineMessages({
     dueNow: 'At once',
     openBay: 'View bay',
     recheck: {
-      title: 'Re-check',
       still_there: 'Still there',
       worse: 'Worse',
       noted: { still_there: 'Noted as still there', worse: 'Noted as worse' },
@@ -69,7 +68,7 @@ export const deficiency = defineMessages({
     },
   },
   fr: {
-    title: 'Anomalie',
+    whereInBay: 'Où elle se trouve',
     missingTitle: 'Cette anomalie n’est pas sur cet appareil',
     missingMessage:
       'Si elle vient d’être signalée, elle apparaîtra après la prochaine synchronisation.',
@@ -89,7 +88,6 @@ export const deficiency = defineMessages({
     dueNow: 'Immédiate',
     openBay: 'Voir la travée',
     recheck: {
-      title: 'Nouveau contrôle',
       still_there: 'Toujours là',
       worse: 'Aggravée',
       noted: { still_there: 'Notée comme toujours présente', worse: 'Notée comme aggravée' },
@@ -138,7 +136,7 @@ export const deficiency = defineMessages({
     },
   },
   es: {
-    title: 'Deficiencia',
+    whereInBay: 'Dónde está',
     missingTitle: 'Esta deficiencia no está en este dispositivo',
     missingMessage: 'Si se acaba de registrar, aparecerá tras la próxima sincronización.',
     position: {
@@ -157,7 +155,6 @@ export const deficiency = defineMessages({
     dueNow: 'Inmediato',
     openBay: 'Ver módulo',
     recheck: {
-      title: 'Nueva comprobación',
       still_there: 'Sigue igual',
       worse: 'Peor',
       noted: { still_there: 'Anotado: sigue igual', worse: 'Anotado: ha empeorado' },

@@ -2,8 +2,6 @@ import { defineMessages } from '../defineMessages';
 
 export const record = defineMessages({
   en: {
-    title: 'Record deficiency',
-    editTitle: 'Edit deficiency',
     missingBay: 'This bay is not in the layout',
     tapPart: 'Tap the damaged part',
     field: {
@@ -51,8 +49,6 @@ export const record = defineMessages({
     },
   },
   fr: {
-    title: 'Signaler une anomalie',
-    editTitle: 'Modifier l’anomalie',
     missingBay: 'Cette travée ne figure pas sur le plan',
     tapPart: 'Touchez la pièce endommagée',
     field: {
@@ -101,8 +97,6 @@ export const record = defineMessages({
     },
   },
   es: {
-    title: 'Registrar deficiencia',
-    editTitle: 'Editar deficiencia',
     missingBay: 'Este módulo no está en el plano',
     tapPart: 'Toque la pieza dañada',
     field: {

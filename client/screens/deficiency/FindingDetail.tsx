@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Card } from '@/components/Card';
 import { FormScroll } from '@/components/FormScroll';
-import { useI18n } from '@/hooks/useI18n';
 import type { FindingKey } from '@/store/highPrompt';
 import { effectivePriority, isClosed, isUnresolved } from '@shared/rules/lifecycle';
 
@@ -16,21 +14,18 @@ import { ReviewCard } from './ReviewCard';
 import { useFinding } from './useFinding';
 
 export function FindingDetail(key: FindingKey): ReactElement {
-  const { t } = useI18n();
   const found = useFinding(key);
   if (!found) return <MissingFinding />;
 
   const { finding } = found;
   const isBlocking = isUnresolved(finding) && effectivePriority(finding) === 'high';
   return (
-    <FormScroll key={finding.id}>
+    <FormScroll
+      key={finding.id}
+      footer={!isClosed(finding.status) && <RecheckButtons finding={finding} />}
+    >
       {finding.needsReview && <ReviewCard finding={finding} />}
       <FindingSummary {...found}>{isBlocking && <HighAdvice {...found} />}</FindingSummary>
-      {!isClosed(finding.status) && (
-        <Card title={t('deficiency.recheck.title')}>
-          <RecheckButtons finding={finding} />
-        </Card>
-      )}
       <FindingActions finding={finding} />
       <FindingHistory finding={finding} />
     </FormScroll>

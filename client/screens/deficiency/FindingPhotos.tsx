@@ -54,10 +54,11 @@ interface TileProps {
 function Tile({ photo, number, onPress }: TileProps): ReactElement {
   const { t } = useI18n();
   const isAwaited = useAppSelector((state) => selectIsPhotoAwaited(state, photo));
+  const size = PHOTO_TILE_SIZE * (useBreakpoint() === 'phone' ? 1 : 1.5);
   return (
-    <View style={styles.tile}>
+    <View style={[styles.tile, { width: size }]}>
       <Touchable aria-label={t(`photos.name.${photo.kind}`, { number })} onPress={onPress}>
-        <PhotoThumbnail photo={photo} size={PHOTO_TILE_SIZE} />
+        <PhotoThumbnail photo={photo} size={size} />
       </Touchable>
       {isAwaited && (
         <Text variant="label" color="mediumText">
@@ -72,5 +73,5 @@ const styles = StyleSheet.create({
   kinds: { flexDirection: 'row', flexWrap: 'wrap', rowGap: Spacing.md, columnGap: Spacing.xxl },
   kind: { maxWidth: '100%', gap: Spacing.xs },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: Spacing.sm },
-  tile: { width: PHOTO_TILE_SIZE, gap: Spacing.xs },
+  tile: { gap: Spacing.xs },
 });

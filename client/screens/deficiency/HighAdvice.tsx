@@ -12,10 +12,12 @@ import type { RackRow } from '@shared/schema/layout';
 interface Props {
   finding: Deficiency;
   row: RackRow;
+  /** Also says so when the server has it, and not only when it does not. */
+  confirmsArrival?: boolean;
 }
 
 /** What an unresolved High blocks, what to do about it, and whether anyone else can know yet. */
-export function HighAdvice({ finding, row }: Props): ReactElement {
+export function HighAdvice({ finding, row, confirmsArrival }: Props): ReactElement {
   const { t } = useI18n();
   const isSent = useAppSelector((state) => selectHasReachedServer(state, finding.id));
   const codes = baysAtRisk(finding)
@@ -34,9 +36,8 @@ export function HighAdvice({ finding, row }: Props): ReactElement {
         })}
         message={t('deficiency.high.instruction')}
       />
-      {isSent ? (
-        <Notice kind="success" message={t('deficiency.high.sent')} />
-      ) : (
+      {isSent && confirmsArrival && <Notice kind="success" message={t('deficiency.high.sent')} />}
+      {!isSent && (
         <Notice kind="warning" icon="upload-cloud" message={t('deficiency.high.unsent')} />
       )}
     </>

@@ -26,7 +26,7 @@ export function HighPrompt(): ReactElement | null {
       onClose={handleClose}
       actions={<Button label={t('deficiency.high.understood')} onPress={handleClose} />}
     >
-      <HighAdvice {...found} />
+      <HighAdvice confirmsArrival {...found} />
     </Dialog>
   );
 }

@@ -5,10 +5,9 @@ import { usePreventRemove } from '@react-navigation/native';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
-import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { Colors, Radius, Spacing } from '@/constants/theme';
+import { Colors, Radius, Sizes, Spacing } from '@/constants/theme';
 import { useI18n } from '@/hooks/useI18n';
 import { Darkroom } from '@/screens/deficiency/Darkroom';
 import { acceptsInput } from '@/store/formEditing';
@@ -21,7 +20,7 @@ import { useFormPhotos } from './useFormPhotos';
 import { useShutter } from './useShutter';
 
 const SHUTTER_SIZE = 92;
-const RAIL_WIDTH = 268;
+const RAIL_WIDTH = 210;
 
 interface Props {
   kind: PhotoKind;
@@ -43,6 +42,7 @@ export function Camera({ kind, subject, saveButton, saveError, onClose }: Props)
   const { state, capture, handleCameraReady, handleMountError } = useShutter(camera);
   const [isTorchOn, setTorchOn] = useState(false);
   const isLandscape = width > height;
+  const aidStyle = [styles.aid, !isLandscape && styles.fill];
   const lastShot = count === photos.length && form.photos.findLast((photo) => photo.kind === kind);
 
   // iOS drops a shot whose camera goes away before the shot is written.
@@ -88,12 +88,13 @@ export function Camera({ kind, subject, saveButton, saveError, onClose }: Props)
           </ScrollView>
         </View>
         <View style={[styles.controls, isLandscape && styles.rail]}>
-          <View style={styles.shooting}>
-            <IconButton
-              large
+          <View style={[styles.shooting, !isLandscape && styles.row]}>
+            <Button
+              compact
+              style={aidStyle}
               role="switch"
               aria-checked={isTorchOn}
-              variant={isTorchOn ? 'primary' : 'tinted'}
+              variant={isTorchOn ? 'primary' : 'ghost'}
               icon={isTorchOn ? 'zap' : 'zap-off'}
               label={t('photos.camera.torch')}
               onPress={() => setTorchOn(!isTorchOn)}
@@ -106,9 +107,10 @@ export function Camera({ kind, subject, saveButton, saveError, onClose }: Props)
             >
               <View style={styles.shutterDisc} />
             </Touchable>
-            <IconButton
-              large
-              variant="tinted"
+            <Button
+              compact
+              style={aidStyle}
+              variant="ghost"
               icon="rotate-ccw"
               label={t('photos.camera.retake')}
               disabled={!lastShot}
@@ -146,12 +148,8 @@ const styles = StyleSheet.create({
   tiles: { gap: Spacing.xs, padding: Spacing.md },
   controls: { gap: Spacing.md, padding: Spacing.md },
   rail: { width: RAIL_WIDTH },
-  shooting: {
-    flexGrow: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-around',
-  },
+  shooting: { flexGrow: 1, alignItems: 'center', justifyContent: 'space-evenly', gap: Spacing.xs },
+  aid: { minHeight: Sizes.gloveTarget },
   shutter: {
     width: SHUTTER_SIZE,
     height: SHUTTER_SIZE,

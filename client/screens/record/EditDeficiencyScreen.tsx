@@ -20,7 +20,7 @@ export function EditDeficiencyScreen({
   const found = useFinding(params);
   if (!found) {
     return (
-      <SiteScreen title={t('record.editTitle')}>
+      <SiteScreen title={t('navigation.screen.EditDeficiency')}>
         <MissingFinding />
       </SiteScreen>
     );

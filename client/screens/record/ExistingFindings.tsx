@@ -17,15 +17,11 @@ import { useOpenForm } from './FormContext';
 
 const MOST_OFFERED = 3;
 
-interface Props {
-  inspectionId?: string;
-}
-
 /** Offers what is already recorded on the chosen part, so that it is re-checked and not doubled. */
-export function ExistingFindings({ inspectionId }: Props): ReactElement | null {
+export function ExistingFindings(): ReactElement | null {
   const { t } = useI18n();
   const navigation = useNavigation<RootNavigation>();
-  const { form, row, bayId, entries } = useOpenForm();
+  const { form, row, bayId, inspectionId, entries } = useOpenForm();
   const { componentType, componentPosition } = entries;
   const ownId = form.values.deficiencyId;
   const findings = useAppSelector((state) => selectRowContent(state, row).findings);

@@ -19,6 +19,7 @@ import { TwoPane } from '@/components/TwoPane';
 import { Spacing } from '@/constants/theme';
 import { useI18n } from '@/hooks/useI18n';
 import { SiteScreen } from '@/navigation/SiteScreen';
+import { ElevationPane } from '@/screens/deficiency/ElevationPane';
 import { selectCurrentForm, type FindingForm } from '@/store/findingForms';
 import { editForm } from '@/store/formEditing';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
@@ -28,7 +29,6 @@ import type { RackRow } from '@shared/schema/layout';
 
 import { Camera } from './Camera';
 import { DiscardDraftButton } from './DiscardDraftButton';
-import { ElevationPane } from './ElevationPane';
 import { FormContext, type OpenForm } from './FormContext';
 import { FormFields } from './FormFields';
 import { readForm } from './readForm';
@@ -73,6 +73,7 @@ export function FindingFormView({
     finding,
     row,
     bayId,
+    inspectionId,
     edit,
   };
 
@@ -104,7 +105,7 @@ export function FindingFormView({
       label={t('common.save')}
       busy={isSaving}
       onPress={() => handleSave(false)}
-      style={styles.button}
+      style={styles.save}
     />
   );
   const saveError = saving.error !== null && <Notice kind="error" message={saving.error} />;
@@ -118,7 +119,7 @@ export function FindingFormView({
             label={t('record.saveAndAdd')}
             disabled={isSaving}
             onPress={() => handleSave(true)}
-            style={[styles.button, styles.shrink]}
+            style={styles.another}
           />
         )}
         {saveButton}
@@ -130,14 +131,23 @@ export function FindingFormView({
     <FormContext value={open}>
       <View aria-hidden={!!cameraKind} style={[styles.fill, cameraKind && styles.covered]}>
         <SiteScreen
-          title={t(finding ? 'record.editTitle' : 'record.title')}
+          title={t(`navigation.screen.${finding ? 'Edit' : 'Record'}Deficiency`)}
           subtitle={subjectText(t, row, bayId)}
           actions={form.phase !== 'untouched' && <DiscardDraftButton form={form} />}
         >
           <TwoPane
             main="right"
             leftShare={0.38}
-            left={<ElevationPane />}
+            left={
+              <ElevationPane
+                title={t('record.tapPart')}
+                siteId={row.siteId}
+                bayId={bayId}
+                componentType={reading.entries.componentType}
+                componentPosition={reading.entries.componentPosition}
+                onPressPart={edit}
+              />
+            }
             right={
               <FormScroll footer={footer}>
                 {opened.phase === 'editing' && (
@@ -168,7 +178,7 @@ export function FindingFormView({
         title={t('record.lower.title')}
         message={t('record.lower.message')}
         confirmLabel={t('record.lower.confirm')}
-        onConfirm={saving.save}
+        onConfirm={saving.confirmLowering}
         onClose={saving.keepHigh}
       />
     </FormContext>
@@ -179,6 +189,6 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   covered: { pointerEvents: 'none', ...Platform.select({ web: { visibility: 'hidden' } }) },
   buttons: { flexDirection: 'row', gap: Spacing.sm },
-  button: { flexGrow: 1 },
-  shrink: { flexShrink: 1 },
+  save: { flexGrow: 3 },
+  another: { flexGrow: 1, flexShrink: 1 },
 });

@@ -13,6 +13,7 @@ export interface OpenForm extends FormReading {
   finding?: Finding;
   row: RackRow;
   bayId: string;
+  inspectionId?: string;
   edit: (edits: Partial<Entries>) => void;
 }
 

@@ -7,6 +7,7 @@ import type { PhotoKind } from '@shared/schema/deficiency';
 import { LIMITS } from '@shared/schema/limits';
 
 import { DamageChips } from './DamageChips';
+import { ExistingFindings } from './ExistingFindings';
 import { useOpenForm } from './FormContext';
 import { GapFields } from './GapFields';
 import { PartFields } from './PartFields';
@@ -27,6 +28,7 @@ export function FormFields({ onCamera }: { onCamera: (kind: PhotoKind) => void }
       {finding && <StatusFields finding={finding} />}
       {showsRepair && <PhotoField kind="repair" error={errors.repairPhoto} onCamera={onCamera} />}
       <PartFields />
+      {!finding && <ExistingFindings />}
       {!finding && <DamageChips />}
       {finding ? <PriorityPicker finding={finding} /> : <PriorityButtons />}
       <PhotoField kind="finding" onCamera={onCamera} />

@@ -16,6 +16,8 @@ import type { PhotoKind } from '@shared/schema/deficiency';
 
 import { useFormPhotos } from './useFormPhotos';
 
+const BORDER_WIDTH = 2;
+
 /** The form's photos of one kind, as siblings for a row to lay out. */
 export function PhotoTiles({ kind }: { kind: PhotoKind }): ReactElement {
   const { t } = useI18n();
@@ -33,8 +35,9 @@ export function PhotoTiles({ kind }: { kind: PhotoKind }): ReactElement {
           <Touchable
             aria-label={t(`photos.name.${kind}`, { number: at + 1 })}
             onPress={() => setViewedId(photo.id)}
+            style={[styles.picture, { borderColor: colors.fieldBorder }]}
           >
-            <PhotoThumbnail photo={photo} size={PHOTO_TILE_SIZE} />
+            <PhotoThumbnail photo={photo} size={PHOTO_TILE_SIZE - 2 * BORDER_WIDTH} />
           </Touchable>
           {isRemovable(photo) && (
             <Touchable
@@ -68,6 +71,7 @@ export function PhotoTiles({ kind }: { kind: PhotoKind }): ReactElement {
 const styles = StyleSheet.create({
   // The padding moves the remove button off the middle of the picture.
   tile: { paddingTop: Spacing.sm, paddingRight: Spacing.sm },
+  picture: { borderWidth: BORDER_WIDTH, borderRadius: Radius.field + BORDER_WIDTH },
   remove: {
     position: 'absolute',
     top: 0,

@@ -9,7 +9,6 @@ import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import type { RootScreenProps } from '@/types/routes';
 import { bayIndexOf } from '@shared/rules/ids';
 
-import { ExistingFindings } from './ExistingFindings';
 import { FindingFormView } from './FindingFormView';
 import { UnsavedDrafts } from './UnsavedDrafts';
 
@@ -32,7 +31,7 @@ function Recording({ route: { params }, navigation }: Props): ReactElement {
   const bay = bayIndexOf(bayId);
   if (!row || !(bay >= 1 && bay <= row.peakBayCount)) {
     return (
-      <SiteScreen title={t('record.title')}>
+      <SiteScreen title={t('navigation.screen.RecordDeficiency')}>
         <EmptyState icon="map-pin" title={t('record.missingBay')} />
       </SiteScreen>
     );
@@ -52,7 +51,6 @@ function Recording({ route: { params }, navigation }: Props): ReactElement {
       onFinished={handleFinished}
     >
       <UnsavedDrafts siteId={siteId} exceptFormId={formId} />
-      <ExistingFindings inspectionId={inspectionId} />
     </FindingFormView>
   );
 }

@@ -20,8 +20,8 @@ export interface FormSaving {
   wasTried: boolean;
   /** Why the last try saved nothing. */
   error: string | null;
-  /** While set, `save` confirms the lowering of a High. */
   isAskingToLower: boolean;
+  confirmLowering: () => void;
   keepHigh: () => void;
 }
 
@@ -34,13 +34,17 @@ export function useFormSaving(
   const [wasTried, setTried] = useState(false);
   const [isAskingToLower, setAskingToLower] = useState(false);
 
-  const save = (): void => {
-    const mustAsk = !isAskingToLower && finding?.priority === 'high' && !!fields?.priority;
-    setTried(true);
-    setAskingToLower(mustAsk);
-    if (!fields) return haptics.error();
-    if (!mustAsk)
+  const write = (): void => {
+    setAskingToLower(false);
+    if (fields)
       void run(saveForm(form, fields, inspectionId), () => toast.success(t('common.saved')));
+    else haptics.error();
+  };
+
+  const save = (): void => {
+    setTried(true);
+    if (finding?.priority === 'high' && fields?.priority) setAskingToLower(true);
+    else write();
   };
 
   // The field at fault can be out of view, so it is named beside the Save button too.
@@ -52,6 +56,7 @@ export function useFormSaving(
     wasTried,
     error: wasTried && !fields ? t('record.incomplete', { fields: faulty.join(', ') }) : error,
     isAskingToLower,
+    confirmLowering: write,
     keepHigh: () => setAskingToLower(false),
   };
 }
