@@ -6,7 +6,7 @@ import type { ServerContext } from '../context';
 import { users } from '../db/schema/accounts';
 import { invitationMail } from './mails';
 import type { Caller } from './sessions';
-import { createUser } from './users';
+import { createUser, requireOwnSites } from './users';
 
 /** When the mail cannot be sent no user is left, so the same invitation can be sent again. */
 export async function inviteUser(
@@ -14,6 +14,7 @@ export async function inviteUser(
   { user: inviter, organization }: Caller,
   invitation: Invitation,
 ): Promise<User> {
+  await requireOwnSites(db, organization.id, invitation.siteIds);
   // Not a transaction, which would hold a connection for as long as the mail server takes.
   const invited = await createUser(db, organization.id, invitation);
   if (invited.disabled) return invited;

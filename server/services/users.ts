@@ -1,4 +1,4 @@
-import { and, eq, not } from 'drizzle-orm';
+import { and, eq, inArray, not } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 
 import type { Invitation, User, UserEdit } from '@shared/schema/accounts';
@@ -6,6 +6,7 @@ import type { Invitation, User, UserEdit } from '@shared/schema/accounts';
 import { inTransaction, type Database, type Queries } from '../db/connection';
 import { isUniqueViolation } from '../db/errors';
 import { organizations, sessions, users } from '../db/schema/accounts';
+import { sites } from '../db/schema/layout';
 import { ApiError } from '../lib/errors';
 
 /** What the API shows of a user. */
@@ -56,6 +57,7 @@ export function editUser(db: Database, orgId: string, id: string, edit: UserEdit
     const thisUser = and(eq(users.orgId, orgId), eq(users.id, id));
     const [before] = await transaction.select(userColumns).from(users).where(thisUser);
     if (!before) throw new ApiError('not_found', 'There is no such user');
+    await requireOwnSites(transaction, orgId, edit.siteIds);
 
     const after = { ...before, ...edit };
     const unlinksSso = after.disabled || after.email !== before.email;
@@ -70,6 +72,20 @@ export function editUser(db: Database, orgId: string, id: string, edit: UserEdit
     if (after.disabled) await transaction.delete(sessions).where(eq(sessions.userId, id));
     return after;
   });
+}
+
+export async function requireOwnSites(
+  db: Queries,
+  orgId: string,
+  siteIds: string[] = [],
+): Promise<void> {
+  const found = await db.$count(sites, and(eq(sites.orgId, orgId), inArray(sites.id, siteIds)));
+  if (found < siteIds.length) {
+    throw new ApiError(
+      'invalid_request',
+      'The server does not know one of these sites. If it is new, sync first.',
+    );
+  }
 }
 
 async function requireAnAdmin(db: Queries, orgId: string): Promise<void> {

@@ -24,7 +24,10 @@ const userFields = z.object({
   email: emailSchema,
   name: text(LIMITS.name),
   role: z.enum(ROLES),
-  siteIds: z.array(id).max(5000),
+  siteIds: z
+    .array(id)
+    .max(5000)
+    .overwrite((ids) => [...new Set(ids)]),
   disabled: z.boolean(),
 });
 
