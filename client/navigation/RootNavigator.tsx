@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { useI18n } from '@/hooks/useI18n';
+import { BayScreen } from '@/screens/bay/BayScreen';
 import { DeficiencyScreen } from '@/screens/deficiency/DeficiencyScreen';
 import { EditDeficiencyScreen } from '@/screens/record/EditDeficiencyScreen';
 import { RecordDeficiencyScreen } from '@/screens/record/RecordDeficiencyScreen';
@@ -64,6 +65,7 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="Sites" component={SitesScreen} />
           {canEditSites && <Stack.Screen name="SiteForm" component={SiteFormScreen} />}
           <Stack.Screen name="Site" component={SiteTabsNavigator} />
+          <Stack.Screen name="Bay" component={BayScreen} />
           <Stack.Screen name="Assessment" component={AssessmentScreen} />
           <Stack.Screen name="RecordDeficiency" component={RecordDeficiencyScreen} />
           <Stack.Screen name="Deficiency" component={DeficiencyScreen} />

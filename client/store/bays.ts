@@ -22,9 +22,11 @@ export function selectStandingRows(state: RootState, siteId: string): RackRow[] 
 }
 
 export interface BayView {
+  id: string;
   row: RackRow;
   bay: number;
   code: string;
+  version: number;
   levelCount: number;
   locations: LocationView[];
   /** Worst first. */
@@ -44,9 +46,11 @@ function viewBay(row: RackRow, content: RowContent, bayId: string): BayView | un
     .filter((finding) => finding.bayId === bayId)
     .sort((a, b) => rankOf(a) - rankOf(b) || Date.parse(b.createdAt) - Date.parse(a.createdAt));
   return {
+    id: bayId,
     row,
     bay,
     code: bayCode(row.code, bay),
+    version: content.bays.get(bay)?.version ?? 0,
     levelCount: levelCountOf(shape, bay),
     locations: viewBayLocations(row, content, bay),
     unresolved: findings.filter(isUnresolved),

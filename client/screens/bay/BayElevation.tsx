@@ -5,6 +5,7 @@ import { Touchable } from '@/components/Touchable';
 import { Radius, Sizes } from '@/constants/theme';
 import { useI18n } from '@/hooks/useI18n';
 import { useTheme } from '@/hooks/useTheme';
+import { partText } from '@/screens/deficiency/positionText';
 import { useBay } from '@/store/bays';
 import { parsePosition } from '@shared/rules/position';
 
@@ -17,7 +18,6 @@ import {
   type RackPart,
 } from './elevationGeometry';
 import { FindingMarkers } from './FindingMarkers';
-import { partName } from './partName';
 import { RackDrawing } from './RackDrawing';
 
 const WIDEST = 600;
@@ -78,7 +78,7 @@ function PartButton({ target: { area, ...part }, onPress }: PartButtonProps): Re
   const [isLit, setLit] = useState(false);
   return (
     <Touchable
-      aria-label={partName(t, part)}
+      aria-label={partText(t, part)}
       onPress={() => onPress(part)}
       onPressIn={() => setLit(true)}
       onPressOut={() => setLit(false)}

@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Text } from '@/components/Text';
+import { Spacing } from '@/constants/theme';
+import { useI18n } from '@/hooks/useI18n';
+import { FindingRow } from '@/screens/deficiency/FindingRow';
+import { RecheckButtons } from '@/screens/deficiency/RecheckButtons';
+import type { BayView } from '@/store/bays';
+import type { RootNavigation } from '@/types/routes';
+import type { Finding } from '@shared/rules/siteData';
+
+interface Props {
+  view: BayView;
+  inspectionId: string | undefined;
+}
+
+export function BayFindings({
+  view: { row, unresolved, closed },
+  inspectionId,
+}: Props): ReactElement {
+  const { t } = useI18n();
+  const navigation = useNavigation<RootNavigation>();
+  const [showsClosed, setShowsClosed] = useState(false);
+  const handleOpen = ({ siteId, id }: Finding): void =>
+    navigation.navigate('Deficiency', { siteId, deficiencyId: id });
+
+  return (
+    <Card title={t('bay.findings.title')}>
+      {unresolved.length === 0 && <Text color="textSecondary">{t('bay.findings.none')}</Text>}
+      {unresolved.map((finding) => (
+        <View key={finding.id} style={styles.finding}>
+          <FindingRow finding={finding} rowCode={row.code} onPress={handleOpen} />
+          <RecheckButtons finding={finding} inspectionId={inspectionId} />
+        </View>
+      ))}
+      {closed.length > 0 && (
+        <Button
+          compact
+          variant="ghost"
+          icon={showsClosed ? 'chevron-up' : 'chevron-down'}
+          label={
+            showsClosed
+              ? t('bay.findings.hideClosed')
+              : t('bay.findings.showClosed', { count: closed.length })
+          }
+          aria-expanded={showsClosed}
+          onPress={() => setShowsClosed(!showsClosed)}
+        />
+      )}
+      {showsClosed &&
+        closed.map((finding) => (
+          <FindingRow key={finding.id} finding={finding} rowCode={row.code} onPress={handleOpen} />
+        ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  finding: { gap: Spacing.xs },
+});

@@ -1,0 +1,65 @@
+import { useState, type ReactElement } from 'react';
+
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { IconButton } from '@/components/IconButton';
+import { useBreakpoint } from '@/hooks/useBreakpoint';
+import { useI18n } from '@/hooks/useI18n';
+import { SiteScreen } from '@/navigation/SiteScreen';
+import { useBay } from '@/store/bays';
+import type { RootScreenProps } from '@/types/routes';
+
+import { BayDetail } from './BayDetail';
+import { BayPicker } from './BayPicker';
+
+export function BayScreen({ navigation, route: { params } }: RootScreenProps<'Bay'>): ReactElement {
+  const { t } = useI18n();
+  const isPhone = useBreakpoint() === 'phone';
+  const view = useBay(params.siteId, params.bayId);
+  const [isPicking, setPicking] = useState(false);
+  const jump = { label: t('bay.jump'), icon: 'search', onPress: () => setPicking(true) } as const;
+
+  // The same screen moves along, so Back leaves at once however far the walk went.
+  const walkTo = (bayId: string): void => {
+    setPicking(false);
+    navigation.setParams({ bayId });
+  };
+
+  return (
+    <SiteScreen
+      title={view ? t('bay.title', { code: view.code }) : t('bay.missing.title')}
+      actions={
+        view &&
+        (isPhone ? (
+          <IconButton variant="band" {...jump} />
+        ) : (
+          <Button compact variant="band" {...jump} />
+        ))
+      }
+    >
+      {view ? (
+        <BayDetail
+          view={view}
+          inspectionId={params.inspectionId}
+          onWalk={walkTo}
+          onRecord={(part) => navigation.navigate('RecordDeficiency', { ...params, ...part })}
+        />
+      ) : (
+        <EmptyState
+          icon="map-pin"
+          title={t('bay.missing.heading')}
+          message={t('bay.missing.message')}
+          action={jump}
+        />
+      )}
+      {isPicking && (
+        <BayPicker
+          siteId={params.siteId}
+          title={t('bay.jump')}
+          onPick={walkTo}
+          onClose={() => setPicking(false)}
+        />
+      )}
+    </SiteScreen>
+  );
+}
