@@ -6,6 +6,7 @@ import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { useI18n } from '@/hooks/useI18n';
 import { CapacityScreen } from '@/screens/capacity/CapacityScreen';
 import { InspectionsScreen } from '@/screens/inspections/InspectionsScreen';
+import { LayoutScreen } from '@/screens/layout/LayoutScreen';
 import type { SiteTabParams } from '@/types/routes';
 
 import { Scene } from './Scene';
@@ -38,6 +39,7 @@ export function SiteTabsNavigator(): ReactElement {
         title: t(`navigation.screen.${route.name}`),
       })}
     >
+      <Tab.Screen name="Layout" component={LayoutScreen} />
       <Tab.Screen name="Inspections" component={InspectionsScreen} />
       <Tab.Screen name="Capacity" component={CapacityScreen} />
     </Tab.Navigator>

@@ -1,0 +1,106 @@
+import { Fragment, memo, useMemo, type ReactElement } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import Svg, { G, Path, Rect, Text } from 'react-native-svg';
+
+import { Fonts, Tones, Typography } from '@/constants/theme';
+import { useTheme } from '@/hooks/useTheme';
+import type { Rectangle } from '@shared/rules/layout';
+import type { Site } from '@shared/schema/layout';
+
+import { bayShapes, boxPath } from './bayShapes';
+import { sheetOf, toScreen, type Camera, type Size } from './camera';
+import { PlanFloor } from './PlanFloor';
+import type { PlanRow } from './planRows';
+import { grown, rowLabels } from './rowLabels';
+
+interface Props {
+  site: Site;
+  view: Size;
+  camera: Camera;
+  rows: readonly PlanRow[];
+  /** In metres. */
+  selection: Rectangle | undefined;
+}
+
+/**
+ * The plan as one camera sees it, on a sheet a little larger than the view. The sheet undoes that
+ * camera, and its parent applies the live one, so a fresh drawing takes over without a jump.
+ */
+export const PlanSheet = memo(function PlanSheet({
+  site,
+  view,
+  camera,
+  rows,
+  selection,
+}: Props): ReactElement {
+  const { colors } = useTheme();
+  const { x, y, width, height } = sheetOf(view);
+  const shapes = useMemo(() => bayShapes(rows, camera, sheetOf(view)), [rows, camera, view]);
+  const labels = useMemo(() => rowLabels(rows, camera, view), [rows, camera, view]);
+  const transform = [
+    { scale: 1 / camera.scale },
+    { translateX: x - camera.x },
+    { translateY: y - camera.y },
+  ];
+
+  return (
+    <View style={[styles.sheet, { width, height, transform }]}>
+      <Svg width={width} height={height} viewBox={`${x} ${y} ${width} ${height}`}>
+        <PlanFloor site={site} view={view} camera={camera} />
+        <G fontFamily={Fonts.bold} fontSize={Typography.label.fontSize}>
+          {[...shapes.tones].map(([tone, { boxes, marks, digits }]) => (
+            <Fragment key={tone}>
+              <Path testID={`bays-${Tones[tone].fill}`} d={boxes} fill={colors[Tones[tone].fill]} />
+              <Path d={marks} fill={colors[Tones[tone].onFill]} />
+              {digits.text !== '' && (
+                <Text x={digits.x} y={digits.y} fill={colors[Tones[tone].onFill]}>
+                  {digits.text}
+                </Text>
+              )}
+            </Fragment>
+          ))}
+          <Path
+            d={shapes.blockedOutlines}
+            fill="none"
+            stroke={colors.high}
+            strokeWidth={camera.scale > 12 ? 2 : 1}
+          />
+          <Path
+            d={labels.map((box) => boxPath(box.x, box.y, box.width, box.height)).join('')}
+            fill={colors.card}
+          />
+          {labels.map((label, at) => (
+            <Text
+              key={at}
+              x={label.x + label.width / 2}
+              y={label.y + label.height / 2 + 4}
+              textAnchor="middle"
+              fill={colors.primaryText}
+            >
+              {label.code}
+            </Text>
+          ))}
+        </G>
+        {selection && (
+          <Rect
+            {...grown(toScreen(camera, selection), 1.5)}
+            rx={2}
+            fill={colors.primary}
+            fillOpacity={0.2}
+            stroke={colors.primaryText}
+            strokeWidth={2.5}
+          />
+        )}
+      </Svg>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  sheet: {
+    position: 'absolute',
+    transformOrigin: 'left top',
+    // A layer of its own, which a browser moves without painting it again.
+    ...Platform.select({ web: { willChange: 'transform' } }),
+  },
+});

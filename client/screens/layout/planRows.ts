@@ -1,0 +1,28 @@
+import { rowSafety, type RowSafety } from '@shared/rules/blocking';
+import { matchesKind, type KindFilter } from '@shared/rules/findingFilter';
+import { standingRows } from '@shared/rules/layout';
+import { memoByIdentity } from '@shared/rules/memo';
+import { contentOf, type RowContent, type SiteData } from '@shared/rules/siteData';
+import type { RackRow, RackRowFields } from '@shared/schema/layout';
+
+/** A row and how to colour it. One that is only proposed has a single tone instead of findings. */
+export interface PlanRow<Row = RackRowFields> extends Partial<Omit<RowSafety, 'openCounts'>> {
+  row: Row;
+  proposed?: boolean;
+}
+
+const findingsOfKind = memoByIdentity((filter: KindFilter) =>
+  memoByIdentity(
+    (findings: RowContent['findings']) =>
+      new Map([...findings].filter(([, finding]) => matchesKind(finding, filter))),
+  ),
+);
+
+/** A filter changes the colours, but never hides that a bay is blocked. */
+export function planRows(data: SiteData, filter: KindFilter | undefined): PlanRow<RackRow>[] {
+  return standingRows(data.rows).map((row) => {
+    const { findings } = contentOf(data, row.id);
+    const shown = filter ? findingsOfKind(filter)(findings) : findings;
+    return { row, worst: rowSafety(shown).worst, blockedBy: rowSafety(findings).blockedBy };
+  });
+}
