@@ -14,6 +14,7 @@ import { SignInScreen } from '@/screens/signIn/SignInScreen';
 import { SiteFormScreen } from '@/screens/sites/SiteFormScreen';
 import { SiteGate } from '@/screens/sites/SiteGate';
 import { SitesScreen } from '@/screens/sites/SitesScreen';
+import { SyncCenterScreen } from '@/screens/syncCenter/SyncCenterScreen';
 import { UsersScreen } from '@/screens/users/UsersScreen';
 import { useAppSelector } from '@/store/hooks';
 import { selectCan } from '@/store/selectors';
@@ -70,6 +71,7 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="RecordDeficiency" component={RecordDeficiencyScreen} />
           <Stack.Screen name="Deficiency" component={DeficiencyScreen} />
           <Stack.Screen name="EditDeficiency" component={EditDeficiencyScreen} />
+          <Stack.Screen name="SyncCenter" component={SyncCenterScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           {canManageUsers && <Stack.Screen name="Users" component={UsersScreen} />}
         </>

@@ -1,6 +1,7 @@
 import { bay } from './bay';
 import { browser } from './browser';
 import { capacity } from './capacity';
+import { changes } from './changes';
 import { common } from './common';
 import { damage } from './damage';
 import { dashboard } from './dashboard';
@@ -24,6 +25,7 @@ export const messages = {
   bay,
   browser,
   capacity,
+  changes,
   common,
   damage,
   dashboard,
