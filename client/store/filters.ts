@@ -7,11 +7,12 @@ import {
   type FindingFilter,
   type KindFilter,
 } from '@shared/rules/findingFilter';
+import type { Sort } from '@shared/rules/findingList';
 
 /** How a site's deficiencies are filtered, searched and sorted. */
 export interface ListView extends FindingFilter {
   search: string;
-  sort: 'priority' | 'newest' | 'walking';
+  sort: Sort;
 }
 
 type ViewsBySite = Record<string, ListView>;

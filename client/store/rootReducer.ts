@@ -5,11 +5,13 @@ import { engineChanged, engineReducer } from './engineSlice';
 import { filtersReducer } from './filters';
 import { findingFormsReducer } from './findingForms';
 import { highPromptReducer } from './highPrompt';
+import { listScrollReducer } from './listScroll';
 
 const slices = combineReducers({
   capacityFilters: capacityFiltersReducer,
   engine: engineReducer,
   filters: filtersReducer,
+  listScroll: listScrollReducer,
   findingForms: findingFormsReducer,
   highPrompt: highPromptReducer,
 });

@@ -38,6 +38,13 @@ export const UNRESOLVED_FILTER: FindingFilter = {
   rows: [],
 };
 
+/** The groups that are not as they are when the list opens. */
+export function changedFacets(filter: FindingFilter): Facet[] {
+  return (Object.keys(UNRESOLVED_FILTER) as Facet[]).filter(
+    (facet) => [...filter[facet]].sort().join() !== UNRESOLVED_FILTER[facet].join(),
+  );
+}
+
 function allows<Value>(group: readonly Value[], value: Value): boolean {
   return group.length === 0 || group.includes(value);
 }
@@ -75,7 +82,7 @@ export const filterablesOfRow = memoByIdentity(({ mediumDueDays }: Site) =>
   }),
 );
 
-export const filterablesOf = memoByIdentity(({ site, contents }: SiteData): Filterable[] =>
+const filterablesOf = memoByIdentity(({ site, contents }: SiteData): Filterable[] =>
   [...contents.values()].flatMap(({ findings }) => filterablesOfRow(site)(findings)),
 );
 
@@ -142,4 +149,13 @@ export function filterFindings(
     }
   }
   return { matches, counts };
+}
+
+/** What the list's chips would count with these groups set. Only `overdue` needs `now`. */
+export function countUnresolved(
+  data: SiteData,
+  groups: Partial<FindingFilter>,
+  now = 0,
+): FacetCounts {
+  return filterFindings(filterablesOf(data), { ...UNRESOLVED_FILTER, ...groups }, { now }).counts;
 }

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { Spacing } from '@/constants/theme';
 
-/** One line of chips that scrolls sideways, from edge to edge. */
+/** One line of chip groups that scrolls sideways, from edge to edge. */
 export function ChipStrip({ children }: { children: ReactNode }): ReactElement {
   return (
     <ScrollView
@@ -19,5 +19,5 @@ export function ChipStrip({ children }: { children: ReactNode }): ReactElement {
 
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, flexShrink: 0 },
-  chips: { alignItems: 'center', gap: Spacing.xs, paddingHorizontal: Spacing.md },
+  chips: { alignItems: 'center', gap: Spacing.lg, paddingHorizontal: Spacing.md },
 });
