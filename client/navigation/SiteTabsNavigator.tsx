@@ -5,8 +5,10 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { useI18n } from '@/hooks/useI18n';
 import { CapacityScreen } from '@/screens/capacity/CapacityScreen';
+import { DashboardScreen } from '@/screens/dashboard/DashboardScreen';
 import { InspectionsScreen } from '@/screens/inspections/InspectionsScreen';
 import { LayoutScreen } from '@/screens/layout/LayoutScreen';
+import { DeficiencyListScreen } from '@/screens/list/DeficiencyListScreen';
 import type { SiteTabParams } from '@/types/routes';
 
 import { Scene } from './Scene';
@@ -39,7 +41,9 @@ export function SiteTabsNavigator(): ReactElement {
         title: t(`navigation.screen.${route.name}`),
       })}
     >
+      <Tab.Screen name="Dashboard" component={DashboardScreen} />
       <Tab.Screen name="Layout" component={LayoutScreen} />
+      <Tab.Screen name="Deficiencies" component={DeficiencyListScreen} />
       <Tab.Screen name="Inspections" component={InspectionsScreen} />
       <Tab.Screen name="Capacity" component={CapacityScreen} />
     </Tab.Navigator>
