@@ -3,6 +3,14 @@ import { request } from 'node:http';
 import { buffer } from 'node:stream/consumers';
 
 class NativeResponse extends globalThis.expo.SharedObject {
+  get status() {
+    return this.incoming.statusCode;
+  }
+
+  get _rawHeaders() {
+    return Object.entries(this.incoming.headers);
+  }
+
   async arrayBuffer() {
     return new Uint8Array(this.received).buffer;
   }
@@ -19,11 +27,7 @@ class NativeRequest {
     fetchModule.requested.push(url);
     this.outgoing = request(url, { method, headers: Object.fromEntries(headers), agent: false });
     const [incoming] = await once(this.outgoing.end(body), 'response');
-    Object.assign(this.response, {
-      status: incoming.statusCode,
-      _rawHeaders: Object.entries(incoming.headers),
-      received: await buffer(incoming),
-    });
+    Object.assign(this.response, { incoming, received: await buffer(incoming) });
   }
 
   cancel() {
