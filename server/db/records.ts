@@ -1,5 +1,5 @@
 /** Moves the records that travel by sync between their wire form and their tables. */
-import { getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 
@@ -62,19 +62,33 @@ function wireField([field, column]: [string, PgColumn]): string {
     : `${name} as "${field}"`;
 }
 
+function selectRecords(entity: Entity, where: SQL, extras: (keyof Bookkeeping)[] = []): SQL {
+  const fields = columnsOf(entity, extras).map(wireField);
+  if (entity === 'site') fields.push('id as "siteId"');
+  return sql`select ${sql.raw(fields.join())} from ${TABLES[entity]} where ${where}`;
+}
+
+/** Plain rows are parsed while the database is still sending, which pays for long lists. */
+export async function readAllOfSite<E extends Entity>(
+  db: Queries,
+  entity: E,
+  siteId: string,
+): Promise<RecordOf<E>[]> {
+  const { rows } = await db.execute(selectRecords(entity, eq(siteColumn(entity), siteId)));
+  return rows as RecordOf<E>[];
+}
+
 /** Reads from any number of tables in one statement, and so from one snapshot. */
 export async function readRecords<Extra extends keyof Bookkeeping = never>(
   db: Queries,
   selection: Selection,
   ...extras: Extra[]
 ): Promise<Records<Pick<Bookkeeping, Extra>>> {
-  const lists = ENTITIES.filter((entity) => selection[entity]).map((entity) => {
-    const fields = columnsOf(entity, extras).map(wireField);
-    if (entity === 'site') fields.push('id as "siteId"');
-    return sql`(
-      select json_agg(found)
-      from (select ${sql.raw(fields.join())} from ${TABLES[entity]} where ${selection[entity]}) found
-    ) as ${sql.identifier(entity)}`;
+  const lists = ENTITIES.flatMap((entity) => {
+    const where = selection[entity];
+    if (!where) return [];
+    const found = selectRecords(entity, where, extras);
+    return sql`(select json_agg(found) from (${found}) found) as ${sql.identifier(entity)}`;
   });
   const [found] = lists.length
     ? (await db.execute(sql`select ${sql.join(lists, sql`, `)}`)).rows

@@ -58,7 +58,7 @@ export class Commit {
       earlier.record = { ...change.record, id: earlier.record.id };
     } else {
       const isNew = change.entity === 'history' || change.record.version === 1;
-      this.pending.set(identity, { ...change, isNew });
+      this.pending.set(identity, { isNew, ...change });
     }
   }
 

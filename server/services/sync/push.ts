@@ -1,3 +1,5 @@
+import { sql } from 'drizzle-orm';
+
 import { stampKey } from '@shared/rules/apply/stamps';
 import { isPartyTo } from '@shared/rules/conflicts';
 import type { Change } from '@shared/schema/records';
@@ -36,6 +38,8 @@ export async function push(db: Database, request: Push): Promise<PushResult[]> {
 async function applyBatch(db: Queries, request: Push): Promise<PushResult[]> {
   const { operations, withRecords, ...sender } = request;
   const steps = operations.map(parseStep);
+  // At the default cost, PostgreSQL scans a whole table rather than look up a thousand keys.
+  await db.execute(sql`set local random_page_cost = 1`);
   const batch = await Batch.open(db, sender, steps);
   const results = steps.map((step) => batch.settle(step));
   await batch.write();
