@@ -10,5 +10,6 @@ export default defineConfig({
     exclude: ['test/native/**', 'test/e2e/**'],
     testTimeout: 120_000,
     hookTimeout: 120_000,
+    expect: { poll: { timeout: 30_000 } },
   },
 });

@@ -19,7 +19,14 @@ export class CardStore {
     return new CardStore(await readJson(store, CARDS));
   }
 
-  set(listing: SiteListing): Write {
+  remove(siteId: string): Write {
+    const { listing } = this;
+    return this.set(
+      listing && { ...listing, cards: listing.cards.filter(({ id }) => id !== siteId) },
+    );
+  }
+
+  set(listing: SiteListing | null): Write {
     return {
       entries: [jsonEntry(CARDS, listing)],
       onStored: () => {

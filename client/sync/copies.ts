@@ -47,7 +47,10 @@ export class Copies {
         else if (download || isNewlySent) await downloadSite(this.context, siteId);
         else await this.drop(siteId);
       } catch (error) {
-        if (hasCode(error, 'site_forbidden')) await this.drop(siteId);
+        if (hasCode(error, 'site_forbidden')) {
+          await storage.inTurn(() => storage.commit(storage.cards.remove(siteId)));
+          await this.drop(siteId);
+        }
         throw error;
       }
       this.thumbnails.complete(siteId);

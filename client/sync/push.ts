@@ -30,8 +30,8 @@ export class Pusher {
 
   constructor(private readonly context: SyncContext) {}
 
-  get hasWork(): boolean {
-    return this.nextBatch().length > 0;
+  get next(): Queued | undefined {
+    return this.nextBatch()[0];
   }
 
   /** They stay rejected until the server accepts them. */

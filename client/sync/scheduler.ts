@@ -12,6 +12,7 @@ interface Jobs {
   probe(): Promise<void>;
   cleanUp(): Promise<void>;
   clearWaits(): void;
+  resumeUploads(): void;
   onNetworkLost(): void;
   onChange(): void;
 }
@@ -23,6 +24,8 @@ export class Scheduler {
   running: Promise<void> | null = null;
   private wanted: Scope | null = null;
   private isStopped = false;
+  /** Only a failed probe proves an outage. One route that fails must not keep clearing the waits. */
+  private isInOutage = false;
   private readonly cancels = new Map<string, Unsubscribe>();
 
   constructor(
@@ -66,8 +69,10 @@ export class Scheduler {
   setReachable(isReachable: boolean): void {
     if (isReachable === this.isReachable) return;
     this.isReachable = isReachable;
-    if (isReachable) void this.startAfresh('all');
-    else this.probeLater();
+    if (!isReachable) this.probeLater();
+    else if (this.isInOutage) void this.startAfresh('all');
+    else this.jobs.resumeUploads();
+    this.isInOutage = false;
     this.jobs.onChange();
   }
 
@@ -104,7 +109,7 @@ export class Scheduler {
     this.later('probe', PROBE_EVERY_MS, () => {
       if (this.isReachable) return;
       this.probeLater();
-      this.jobs.probe().catch(() => {});
+      this.jobs.probe().catch(() => (this.isInOutage = !this.isReachable));
     });
   }
 

@@ -4,6 +4,8 @@ import { findFinding, type SiteData } from '@shared/rules/siteData';
 
 import { carriesFile, type SyncContext } from './context';
 
+const sentAgain = new WeakSet<Queued>();
+
 /** Call it before fetching a site's records: these are the operations that the reply must cover. */
 export function deliveredOf({ storage, stages }: SyncContext, siteId: string): Queued[] {
   const ofSite = storage.queue.entries.filter((entry) => entry.siteId === siteId);
@@ -19,16 +21,17 @@ export function deliveredOf({ storage, stages }: SyncContext, siteId: string): Q
   );
 }
 
-/** The operations that confirmed records make needless. One that they should cover but don't is sent again. */
+/** The operations that confirmed records make needless. One that they lack is sent once more. */
 export function coveredBy(
   { storage, stages }: SyncContext,
   confirmed: SiteData,
   delivered: Queued[],
 ): Queued[] {
   const covered = delivered.filter((entry) => {
-    const isLost = isLostByServer(confirmed, entry);
-    if (isLost) stages.delete(entry);
-    return !isLost;
+    if (sentAgain.has(entry) || !isLostByServer(confirmed, entry)) return true;
+    sentAgain.add(entry);
+    stages.delete(entry);
+    return false;
   });
   const suppliedByOthers = storage.queue.entries.filter(
     ({ order, operation }) =>

@@ -95,6 +95,7 @@ export class Workspace {
       probe: () => this.api.checkHealth(),
       cleanUp: () => this.cleanUp(),
       clearWaits: () => this.uploads.clearWaits(),
+      resumeUploads: () => this.uploads.startDue(),
       onNetworkLost: () => this.http.abortAll(),
       onChange: this.context.showProgress,
     });
@@ -140,8 +141,9 @@ export class Workspace {
       this.updateAccount({ subscription: status });
     await runRound({ context, pusher, uploads, copies, subscription, onSubscription }, scope);
     if (scope !== 'work') context.showData();
-    // A pull can put work back in the queue, as after a restore from backup.
-    if (pusher.hasWork) void this.scheduler.request('work');
+    // A pull can put back work that a restored server lost, and that rejected items were missing.
+    const { next } = pusher;
+    if (next) void this.scheduler.request(next.resent ? 'all' : 'work');
   }
 
   private async readAccount(): Promise<Account['subscription']> {
