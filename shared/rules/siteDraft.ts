@@ -97,11 +97,9 @@ export class SiteDraft {
     const { id, bayId } = deficiency;
     const before = contentOf(this.data, bayId).findings.get(id) ?? findFinding(this.data, id);
     if (before && before.bayId !== bayId) this.ownFindings(before.bayId).delete(id);
-    this.putFinding({
-      ...deficiency,
-      photos: before?.photos ?? [],
-      history: before?.history ?? [],
-    });
+    const details = { photos: before?.photos ?? [], history: before?.history ?? [] };
+    // V8 is several times slower at a spread that is followed by new keys.
+    this.putFinding(Object.assign({}, deficiency, details));
   }
 
   private putPhoto(photo: Photo): void {

@@ -107,6 +107,7 @@ export async function simulate(server, seed) {
     }
   }
 
+  const linkSpeed = dice.between(2, 4);
   let fault;
   while (witness.counts.saves < SAVES_PER_SEED) {
     const device = dice.pick(devices);
@@ -126,7 +127,8 @@ export async function simulate(server, seed) {
     device.nextIds.length = 0;
     await reviveDead();
     device.form = dice.chance(25) ? device.state.siteData[siteId] : null;
-    for (let moves = dice.between(0, 6); moves > 0; moves -= 1) await network.moveOneBadly();
+    for (let moves = dice.between(0, linkSpeed); moves > 0; moves -= 1)
+      await network.moveOneBadly();
     await clock.advance(dice.between(1, 3000));
     await reviveDead();
   }

@@ -41,9 +41,9 @@ function createDeficiency(edit: Edit, payload: Payload<'deficiency'>): void {
   if (status !== 'open') throw new Refusal('status_not_allowed');
   const createdAt = edit.trueTime(payload.createdAt);
   const deficiency: Deficiency = {
-    ...edit.blank(),
-    ...parseOrRefuse(deficiencyFields, { ...DEFAULTS, ...payload }),
     inspectionId,
+    ...edit.blank(),
+    ...parseOrRefuse(deficiencyFields, Object.assign({}, DEFAULTS, payload)),
     status,
     dismissReason: null,
     needsReview: false,

@@ -14,9 +14,9 @@ export function addPhoto(edit: Edit, payload: Payload<'photo'>): void {
   edit.requireCreation();
   if (photos.length >= MAX_PHOTOS_PER_DEFICIENCY) throw new Refusal('too_many_photos');
   edit.write('photo', {
+    remoteKey: null,
     ...edit.blank(),
     ...parseOrRefuse(photoFields, { ...payload, takenAt: edit.trueTime(payload.takenAt) }),
-    remoteKey: null,
     createdBy: edit.author.userId,
     deleted: false,
   });

@@ -8,8 +8,8 @@ import type { Edit } from './edit';
 export function bayRecord(edit: Edit, row: RackRow, index: number): Bay {
   return (
     contentOf(edit.data, row.id).bays.get(index) ?? {
-      ...edit.blank(bayIdOf(row.id, index)),
       rowId: row.id,
+      ...edit.blank(bayIdOf(row.id, index)),
       index,
       levelCount: null,
       ratedCapacityKg: null,
@@ -19,11 +19,11 @@ export function bayRecord(edit: Edit, row: RackRow, index: number): Bay {
 
 export function locationRecord(edit: Edit, row: RackRow, place: Place): PalletLocation {
   return {
-    ...edit.blank(locationIdOf(row.id, place)),
-    ...storedLocation(contentOf(edit.data, row.id).locations, slotOf(place)),
     bayId: bayIdOf(row.id, place.bay),
     level: place.level,
     position: place.position,
+    ...edit.blank(locationIdOf(row.id, place)),
+    ...storedLocation(contentOf(edit.data, row.id).locations, slotOf(place)),
   };
 }
 

@@ -54,10 +54,10 @@ export function readRequest(
   else if (isLiveHigh(seen) || payload.review === 'confirmed') alarm = 'answered';
 
   return {
+    deficiencyId: finding.id,
     ...edit.blank(edit.operation.id),
     ...viewer,
     version: finding.version + 1,
-    deficiencyId: finding.id,
     userName,
     changes: {},
     askedStatus,
