@@ -1,7 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { viewLocation } from '@shared/rules/capacity';
-import { capacityCounts, type CapacityCounts } from '@shared/rules/capacityCounts';
 import type { CapacityFilter } from '@shared/rules/capacityTable';
 import { bayIdOf, slotOf, type Place } from '@shared/rules/ids';
 import { storedLocation, type RowContent } from '@shared/rules/siteData';
@@ -10,7 +9,6 @@ import { upsert } from '@shared/schema/operations';
 
 import { changedFields, type Command } from './command';
 import type { RootState } from './rootReducer';
-import { selectSiteData } from './selectors';
 
 const NO_FILTER: CapacityFilter = { over: false, blocked: false, search: '' };
 
@@ -31,11 +29,6 @@ export const { capacityFilterSet } = slice.actions;
 
 export function selectCapacityFilter(state: RootState, siteId: string): CapacityFilter {
   return state.capacityFilters[siteId] ?? NO_FILTER;
-}
-
-export function selectCapacityCounts(state: RootState, siteId: string): CapacityCounts | undefined {
-  const data = selectSiteData(state, siteId);
-  return data && capacityCounts(data);
 }
 
 /** A row as the user saw it when the form opened. */

@@ -3,6 +3,9 @@ import { defineMessages } from '../defineMessages';
 export const inspections = defineMessages({
   en: {
     start: 'Start assessment',
+    lastCompleted: 'Last completed',
+    never: 'None yet',
+    baysOnSite: 'Bays on this site',
     emptyTitle: 'No inspections yet',
     emptyMessage: 'Start an assessment to check this site bay by bay. It works offline too.',
     noBaysTitle: 'No bays to inspect yet',
@@ -33,7 +36,6 @@ export const inspections = defineMessages({
     checkDeficient: 'Checked – deficient',
     undoCheck: 'Clear this check',
     toRecheck: { one: '%{count} deficiency to recheck', other: '%{count} deficiencies to recheck' },
-    record: 'Record deficiency',
     restOk: 'Rest of this row OK',
     nextRow: 'Next row',
     swept: {
@@ -58,6 +60,9 @@ export const inspections = defineMessages({
   },
   fr: {
     start: 'Démarrer une évaluation',
+    lastCompleted: 'Dernière terminée',
+    never: 'Aucune',
+    baysOnSite: 'Travées sur ce site',
     emptyTitle: 'Aucune inspection pour l’instant',
     emptyMessage:
       'Démarrez une évaluation pour vérifier ce site travée par travée, même hors ligne.',
@@ -88,14 +93,13 @@ export const inspections = defineMessages({
       skipped: { one: '%{count} non vérifiée', other: '%{count} non vérifiées' },
       unchecked: { one: '%{count} à vérifier', other: '%{count} à vérifier' },
     },
-    recorded: { one: '%{count} anomalie relevée', other: '%{count} anomalies relevées' },
+    recorded: { one: '%{count} anomalie signalée', other: '%{count} anomalies signalées' },
     row: 'Rangée %{code}',
     openBay: 'Ouvrir la travée %{code}',
     checkOk: 'Vérifiée – OK',
     checkDeficient: 'Vérifiée – non conforme',
     undoCheck: 'Effacer cette vérification',
     toRecheck: { one: '%{count} anomalie à revérifier', other: '%{count} anomalies à revérifier' },
-    record: 'Relever une anomalie',
     restOk: 'Reste de la rangée OK',
     nextRow: 'Rangée suivante',
     swept: {
@@ -120,6 +124,9 @@ export const inspections = defineMessages({
   },
   es: {
     start: 'Iniciar evaluación',
+    lastCompleted: 'Última completada',
+    never: 'Ninguna',
+    baysOnSite: 'Módulos en este centro',
     emptyTitle: 'Aún no hay inspecciones',
     emptyMessage:
       'Inicie una evaluación para revisar este centro módulo a módulo, incluso sin conexión.',
@@ -163,7 +170,6 @@ export const inspections = defineMessages({
       one: '%{count} deficiencia por comprobar',
       other: '%{count} deficiencias por comprobar',
     },
-    record: 'Registrar deficiencia',
     restOk: 'Resto de la alineación OK',
     nextRow: 'Siguiente alineación',
     swept: {

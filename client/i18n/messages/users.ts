@@ -47,7 +47,7 @@ export const users = defineMessages({
     email: 'E-mail',
     role: 'Rôle',
     roleMeaning: {
-      inspector: 'Relève les anomalies et mène les évaluations, sur ses seuls sites.',
+      inspector: 'Signale les anomalies et mène les évaluations, sur ses seuls sites.',
       manager:
         'Voit tous les sites. Modifie aussi les capacités, et écarte ou rouvre les anomalies.',
       admin:

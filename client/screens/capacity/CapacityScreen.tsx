@@ -3,10 +3,11 @@ import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { EmptyState } from '@/components/EmptyState';
 import { useSiteId } from '@/context/SiteContext';
 import { useI18n } from '@/hooks/useI18n';
+import { useSiteData } from '@/hooks/useSiteData';
 import { SiteScreen } from '@/navigation/SiteScreen';
 import { capacityFilterSet, selectCapacityFilter } from '@/store/capacity';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { selectCan, selectSiteData } from '@/store/selectors';
+import { selectCan } from '@/store/selectors';
 import type { SiteTabProps } from '@/types/routes';
 import type { LocationView } from '@shared/rules/capacity';
 import { matchLocations, type CapacityFilter } from '@shared/rules/capacityTable';
@@ -17,17 +18,16 @@ import { CapacityDialog } from './CapacityDialog';
 import { CapacityFilters } from './CapacityFilters';
 import { LocationTable } from './LocationTable';
 
-export function CapacityScreen({ navigation }: SiteTabProps<'Capacity'>): ReactElement | null {
+export function CapacityScreen({ navigation }: SiteTabProps<'Capacity'>): ReactElement {
   const { t } = useI18n();
   const siteId = useSiteId();
   const dispatch = useAppDispatch();
-  const data = useAppSelector((state) => selectSiteData(state, siteId));
+  const data = useSiteData();
   const canEdit = useAppSelector((state) => selectCan(state, 'editCapacity'));
   const filter = useAppSelector((state) => selectCapacityFilter(state, siteId));
   const applied = useDeferredValue(filter);
-  const matches = useMemo(() => data && matchLocations(data, applied), [data, applied]);
+  const matches = useMemo(() => matchLocations(data, applied), [data, applied]);
   const [edited, setEdited] = useState<LocationView>();
-  if (!data || !matches) return null;
 
   const handleFilter = (changed?: CapacityFilter): void => {
     dispatch(capacityFilterSet({ siteId, ...changed }));

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { Sizes, Spacing, Tones } from '@/constants/theme';
+import { Sizes, Spacing, Tones, type ColorName } from '@/constants/theme';
 import { useI18n } from '@/hooks/useI18n';
 import { useTheme } from '@/hooks/useTheme';
 import { viewLocation, type LocationView } from '@shared/rules/capacity';
@@ -74,9 +74,13 @@ export function ColumnHeadings({ editable }: { editable: boolean }): ReactElemen
   );
 }
 
+function inkOf({ status, blocked }: LocationView): ColorName {
+  return Tones[blocked && status === 'ok' ? 'neutral' : CAPACITY_TONES[status]].text;
+}
+
 function Cells({ location }: { location: LocationView }): ReactElement {
   const { format } = useI18n();
-  const { code, ratedCapacityKg: rated, declaredLoadKg: load, utilization, status } = location;
+  const { code, ratedCapacityKg: rated, declaredLoadKg: load, utilization } = location;
   return (
     <>
       <Text variant="cardTitle" style={styles.code}>
@@ -84,7 +88,7 @@ function Cells({ location }: { location: LocationView }): ReactElement {
       </Text>
       <Text style={styles.figure}>{rated === null ? NO_VALUE : format.kg(rated)}</Text>
       <Text style={styles.figure}>{load === null ? NO_VALUE : format.kg(load)}</Text>
-      <Text variant="button" color={Tones[CAPACITY_TONES[status]].text} style={styles.figure}>
+      <Text variant="button" color={inkOf(location)} style={styles.figure}>
         {utilization === null ? NO_VALUE : format.percent(utilization)}
       </Text>
       <CapacityBadges location={location} style={styles.status} />
@@ -94,7 +98,7 @@ function Cells({ location }: { location: LocationView }): ReactElement {
 
 function Lines({ location }: { location: LocationView }): ReactElement {
   const { t, format } = useI18n();
-  const { code, ratedCapacityKg: rated, declaredLoadKg: load, utilization, status } = location;
+  const { code, ratedCapacityKg: rated, declaredLoadKg: load, utilization } = location;
   const weights = [
     rated !== null && t('capacity.ratedValue', { weight: format.kg(rated) }),
     load !== null && t('capacity.declaredValue', { weight: format.kg(load) }),
@@ -111,7 +115,7 @@ function Lines({ location }: { location: LocationView }): ReactElement {
           )}
         </View>
         {utilization !== null && (
-          <Text variant="section" color={Tones[CAPACITY_TONES[status]].text}>
+          <Text variant="section" color={inkOf(location)}>
             {format.percent(utilization)}
           </Text>
         )}

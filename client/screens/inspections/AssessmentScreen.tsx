@@ -6,10 +6,9 @@ import { TwoPane } from '@/components/TwoPane';
 import { Spacing } from '@/constants/theme';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { useI18n } from '@/hooks/useI18n';
+import { useSiteData } from '@/hooks/useSiteData';
 import { useTheme } from '@/hooks/useTheme';
 import { SiteScreen } from '@/navigation/SiteScreen';
-import { useAppSelector } from '@/store/hooks';
-import { selectSiteData } from '@/store/selectors';
 import type { RootScreenProps } from '@/types/routes';
 import { inspectionCounts, nextRowToCheck, rowsCovered } from '@shared/rules/assessment';
 import type { SiteData } from '@shared/rules/siteData';
@@ -22,12 +21,11 @@ import { RowActions } from './RowActions';
 
 export function AssessmentScreen({ route }: RootScreenProps<'Assessment'>): ReactElement {
   const { t } = useI18n();
-  const { siteId, inspectionId } = route.params;
-  const data = useAppSelector((state) => selectSiteData(state, siteId));
-  const inspection = data?.inspections.get(inspectionId);
+  const data = useSiteData();
+  const inspection = data.inspections.get(route.params.inspectionId);
   return (
     <SiteScreen title={t('navigation.screen.Assessment')}>
-      {data && inspection ? (
+      {inspection ? (
         // Completing starts the screen afresh, at the summary.
         <Assessment key={inspection.id + inspection.state} data={data} inspection={inspection} />
       ) : (
@@ -55,6 +53,8 @@ function Assessment({
   const [openRowId, setOpenRowId] = useState<string | null | undefined>(
     () => (nextRowToCheck(data, inspection) ?? rows[0])?.id,
   );
+  // By row id, so that Undo outlasts a visit to another row and a turn of the tablet.
+  const [sweeps, setSweeps] = useState<Record<string, string[] | undefined>>({});
 
   const openRow = rows.find(({ id }) => id === openRowId) ?? (isWide ? rows[0] : undefined);
   const nextRow = nextRowToCheck(data, inspection, openRow);
@@ -66,6 +66,8 @@ function Assessment({
       data={data}
       inspectionId={inspection.id}
       row={openRow}
+      swept={sweeps[openRow.id]}
+      onSwept={(bayIds) => setSweeps((all) => ({ ...all, [openRow.id]: bayIds }))}
       onNextRow={nextRow && (() => setOpenRowId(nextRow.id))}
     />
   );

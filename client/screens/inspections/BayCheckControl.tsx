@@ -1,13 +1,16 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
+import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
-import { Sizes, Spacing } from '@/constants/theme';
+import { toast } from '@/components/Toast';
+import { Radius, Sizes, Spacing, Tones } from '@/constants/theme';
 import { useAction } from '@/hooks/useAction';
 import { useI18n } from '@/hooks/useI18n';
+import { useTheme } from '@/hooks/useTheme';
 import { useAppSelector } from '@/store/hooks';
 import {
   checkBays,
@@ -19,7 +22,7 @@ import {
 } from '@/store/inspections';
 import { isClosed, isUnresolved } from '@shared/rules/lifecycle';
 
-import { CheckBadge } from './CheckBadge';
+import { CHECK_LOOKS, type BayState } from './CheckBadge';
 
 interface Props extends InspectionRef {
   bayId: string;
@@ -32,6 +35,10 @@ export function BayCheckControl({ bayId, ...inspection }: Props): ReactElement |
   const phase = useAppSelector((state) => selectInspection(state, inspection)?.state);
   const result = useAppSelector((state) => selectCheckResult(state, inspection, bayId));
   const findings = useAppSelector((state) => selectBayFindings(state, inspection.siteId, bayId));
+  // Not beside the control, which a list reuses for other bays.
+  useEffect(() => {
+    if (error) toast.error(error);
+  }, [error]);
   if (!phase) return null;
 
   const unresolved = findings.filter(isUnresolved);
@@ -42,53 +49,65 @@ export function BayCheckControl({ bayId, ...inspection }: Props): ReactElement |
 
   return (
     <View style={styles.control}>
-      <View style={styles.line}>
-        {phase === 'draft' && result === 'ok' && (
-          <IconButton
-            large
-            icon="rotate-ccw"
-            label={t('inspections.undoCheck')}
-            onPress={() => void run(uncheckBays(inspection, [bayId]))}
-          />
-        )}
-        {!isOpen && (
-          <View style={styles.result}>
-            <CheckBadge state={result ?? 'unchecked'} />
-          </View>
-        )}
-        {isOpen && recheckable > 0 && (
-          <Badge
-            tone="medium"
-            icon="eye"
-            label={t('inspections.toRecheck', { count: recheckable })}
-          />
-        )}
-        {isOpen && recheckable === 0 && (
-          <Button
-            compact
-            variant={verdict === 'ok' ? 'secondary' : 'dangerSoft'}
-            icon="check"
-            label={t(verdict === 'ok' ? 'inspections.checkOk' : 'inspections.checkDeficient')}
-            onPress={() => void run(checkBays(inspection, [bayId], verdict))}
-            style={styles.button}
-          />
-        )}
-      </View>
-      {!!error && (
-        <Text role="alert" variant="detail" color="highText">
-          {error}
-        </Text>
+      {phase === 'draft' && result === 'ok' && (
+        <IconButton
+          icon="rotate-ccw"
+          label={t('inspections.undoCheck')}
+          onPress={() => void run(uncheckBays(inspection, [bayId]))}
+        />
+      )}
+      {!isOpen && <Result state={result ?? 'unchecked'} />}
+      {isOpen && recheckable > 0 && (
+        <Badge
+          tone="medium"
+          icon="eye"
+          label={t('inspections.toRecheck', { count: recheckable })}
+        />
+      )}
+      {isOpen && recheckable === 0 && (
+        <Button
+          compact
+          variant={verdict === 'ok' ? 'secondary' : 'dangerSoft'}
+          icon="check"
+          label={t(verdict === 'ok' ? 'inspections.checkOk' : 'inspections.checkDeficient')}
+          onPress={() => void run(checkBays(inspection, [bayId], verdict))}
+          style={styles.slot}
+        />
       )}
     </View>
   );
 }
 
-/** The result takes the button's place, so that a double tap does not land on Undo. */
-const SLOT_WIDTH = 156;
+/** It takes the button's place and size, so that a double tap does not land on Undo. */
+function Result({ state }: { state: BayState }): ReactElement {
+  const { t } = useI18n();
+  const { colors } = useTheme();
+  const { tone, icon } = CHECK_LOOKS[state];
+  const { tint, text } = Tones[tone];
+  return (
+    <View style={[styles.slot, styles.result, { backgroundColor: colors[tint] }]}>
+      <Icon name={icon} color={text} />
+      <Text variant="button" color={text}>
+        {t(`inspections.result.${state}`)}
+      </Text>
+    </View>
+  );
+}
 
 const styles = StyleSheet.create({
-  control: { flexShrink: 1, gap: Spacing.xs },
-  line: { minHeight: Sizes.gloveTarget, flexDirection: 'row', alignItems: 'center' },
-  result: { flexShrink: 1, flexBasis: 'auto', width: SLOT_WIDTH, alignItems: 'center' },
-  button: { flexShrink: 1, minWidth: SLOT_WIDTH, minHeight: Sizes.gloveTarget },
+  control: {
+    flexShrink: 1,
+    minHeight: Sizes.gloveTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
+  slot: { flexShrink: 1, minWidth: 156, minHeight: Sizes.gloveTarget },
+  result: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: Spacing.xs,
+    paddingHorizontal: Spacing.sm,
+    borderRadius: Radius.pill,
+  },
 });

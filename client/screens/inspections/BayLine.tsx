@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
+import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { Radius, Sizes, Spacing } from '@/constants/theme';
@@ -28,6 +29,8 @@ interface Props {
   inspection: Inspection;
   row: RackRow;
   bay: number;
+  /** The bay whose High blocks this one. */
+  blockedBy?: number;
   isNarrow: boolean;
 }
 
@@ -35,6 +38,7 @@ export const BayLine = memo(function BayLine({
   inspection,
   row,
   bay,
+  blockedBy = bay,
   isNarrow,
 }: Props): ReactElement {
   const { t } = useI18n();
@@ -50,7 +54,7 @@ export const BayLine = memo(function BayLine({
   const destination = isDraft ? { siteId, bayId, inspectionId } : { siteId, bayId };
   const record = {
     icon: 'camera',
-    label: t('inspections.record'),
+    label: t('bay.record'),
     onPress: () => navigation.navigate('RecordDeficiency', destination),
   } as const;
 
@@ -76,6 +80,14 @@ export const BayLine = memo(function BayLine({
           )}
         </View>
       </View>
+      {isDraft && blockedBy !== bay && (
+        <Notice
+          kind="warning"
+          icon="slash"
+          title={t('bay.blocked.title')}
+          message={t('bay.blocked.shared', { code: bayCode(row.code, blockedBy) })}
+        />
+      )}
       {findings.map((finding) => (
         <Fragment key={finding.id}>
           <FindingRow

@@ -8,23 +8,22 @@ import type { CheckResult } from '@shared/schema/inspection';
 
 export type BayState = CheckResult | 'unchecked';
 
-const LOOKS: Record<BayState, { tone: Tone; icon: IconName }> = {
+export const CHECK_LOOKS: Record<BayState, { tone: Tone; icon: IconName }> = {
   ok: { tone: 'low', icon: 'check-circle' },
   deficient: { tone: 'high', icon: 'alert-circle' },
   skipped: { tone: 'medium', icon: 'skip-forward' },
   unchecked: { tone: 'neutral', icon: 'circle' },
 };
 
-interface Props {
-  state: BayState;
-  /** Given, the badge says how many bays are in this state. */
-  count?: number;
-}
-
-export function CheckBadge({ state, count }: Props): ReactElement {
+/** How many bays are in one state. */
+export function CheckBadge({ state, count }: { state: BayState; count: number }): ReactElement {
   const { t } = useI18n();
-  if (count === undefined) {
-    return <Badge solid {...LOOKS[state]} label={t(`inspections.result.${state}`)} />;
-  }
-  return <Badge {...LOOKS[state]} label={t(`inspections.counted.${state}`, { count })} />;
+  const { tone, icon } = CHECK_LOOKS[state];
+  return (
+    <Badge
+      icon={icon}
+      tone={count > 0 ? tone : 'neutral'}
+      label={t(`inspections.counted.${state}`, { count })}
+    />
+  );
 }

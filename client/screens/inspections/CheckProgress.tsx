@@ -17,7 +17,7 @@ export function CheckProgress({ checked, total, style }: Props): ReactElement {
   const label = t('inspections.progress', { checked, count: total });
   return (
     <View style={[styles.progress, style]}>
-      <Text aria-hidden variant="detail" color="textSecondary">
+      <Text variant="detail" color="textSecondary">
         {label}
       </Text>
       <ProgressBar

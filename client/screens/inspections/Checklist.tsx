@@ -1,11 +1,12 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useCallback, useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Spacing } from '@/constants/theme';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { baysCovered, rowBayCounts } from '@shared/rules/assessment';
-import type { SiteData } from '@shared/rules/siteData';
+import { rowSafety } from '@shared/rules/blocking';
+import { contentOf, type SiteData } from '@shared/rules/siteData';
 import type { Inspection } from '@shared/schema/inspection';
 import type { RackRow } from '@shared/schema/layout';
 
@@ -48,12 +49,16 @@ export function Checklist({
       : [...rows.slice(0, openAt + 1), ...bays, ...rows.slice(openAt + 1)];
   }, [data, inspection, rows, openRow, openAt, shows]);
 
-  const shownAt = useRef(openAt);
+  const [firstOpenAt] = useState(openAt);
+  const wasPlaced = useRef(false);
   useEffect(() => {
-    if (openAt === shownAt.current) return;
-    shownAt.current = openAt;
-    if (openAt >= 0)
-      void list.current?.scrollToIndex({ index: openAt, viewPosition: isAccordion ? 0 : 0.5 });
+    if (wasPlaced.current && list.current && openAt >= 0) {
+      const { startIndex, endIndex } = list.current.computeVisibleIndices();
+      // Beside its bays, a row that is in view stays under the finger that tapped it.
+      const staysPut = !isAccordion && openAt >= startIndex && openAt < endIndex;
+      if (!staysPut) void list.current.scrollToIndex({ index: openAt });
+    }
+    wasPlaced.current = true;
   }, [openAt, isAccordion]);
 
   const handleRowPress = useCallback(
@@ -63,7 +68,16 @@ export function Checklist({
 
   const renderItem = ({ item }: { item: Item }): ReactElement => {
     if (typeof item === 'number') {
-      return <BayLine inspection={inspection} row={openRow!} bay={item} isNarrow={isNarrow} />;
+      const blockedBy = rowSafety(contentOf(data, openRow!.id).findings).blockedBy.get(item);
+      return (
+        <BayLine
+          inspection={inspection}
+          row={openRow!}
+          bay={item}
+          blockedBy={blockedBy}
+          isNarrow={isNarrow}
+        />
+      );
     }
     const isOpen = item === openRow;
     const fold = isOpen ? 'chevron-up' : 'chevron-down';
@@ -86,7 +100,7 @@ export function Checklist({
       renderItem={renderItem}
       keyExtractor={(item) => (typeof item === 'number' ? String(item) : item.id)}
       getItemType={(item) => typeof item}
-      initialScrollIndex={openAt > 0 ? openAt : undefined}
+      initialScrollIndex={firstOpenAt > 0 ? firstOpenAt : undefined}
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={header}
       contentContainerStyle={styles.list}

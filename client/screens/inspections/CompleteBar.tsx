@@ -45,7 +45,12 @@ export function CompleteBar({ inspection, counts }: Props): ReactElement {
   return (
     <View style={styles.bar}>
       <CheckProgress {...counts} style={styles.progress} />
-      <Button icon="flag" label={t('inspections.complete')} onPress={() => setStep('asking')} />
+      <Button
+        variant={skips ? 'outline' : 'primary'}
+        icon="flag"
+        label={t('inspections.complete')}
+        onPress={() => setStep('asking')}
+      />
       <ConfirmDialog
         visible={step !== 'closed'}
         icon="flag"

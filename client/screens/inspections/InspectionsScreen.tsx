@@ -1,42 +1,35 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Dialog } from '@/components/Dialog';
 import { EmptyState } from '@/components/EmptyState';
 import { Notice } from '@/components/Notice';
-import { Text } from '@/components/Text';
 import { Spacing } from '@/constants/theme';
 import { useSiteId } from '@/context/SiteContext';
 import { useAction } from '@/hooks/useAction';
-import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { useI18n } from '@/hooks/useI18n';
+import { useSiteData } from '@/hooks/useSiteData';
 import { SiteScreen } from '@/navigation/SiteScreen';
 import { useAppSelector } from '@/store/hooks';
 import { startAssessment } from '@/store/inspections';
-import { selectSiteData, selectUser } from '@/store/selectors';
+import { selectUser } from '@/store/selectors';
 import type { SiteTabProps } from '@/types/routes';
 import { draftInspections } from '@shared/rules/assessment';
-import { completedInspections } from '@shared/rules/inspections';
 import { standingRows } from '@shared/rules/layout';
 
-import { InspectionCard } from './InspectionCard';
+import { InspectionList } from './InspectionList';
 
-export function InspectionsScreen({
-  navigation,
-}: SiteTabProps<'Inspections'>): ReactElement | null {
+export function InspectionsScreen({ navigation }: SiteTabProps<'Inspections'>): ReactElement {
   const { t, format } = useI18n();
   const siteId = useSiteId();
-  const isPhone = useBreakpoint() === 'phone';
-  const data = useAppSelector((state) => selectSiteData(state, siteId));
+  const data = useSiteData();
   const userId = useAppSelector((state) => selectUser(state)?.id);
   const { run, busy, error } = useAction();
   const [offersResume, setOffersResume] = useState(false);
-  if (!data) return null;
 
   const drafts = draftInspections(data.inspections.values());
-  const inspections = [...drafts, ...completedInspections(data.inspections.values())];
+  const isEmpty = data.inspections.size === 0;
   const ownDraft = drafts.find(({ inspectorId }) => inspectorId === userId);
   const hasBays = standingRows(data.rows).length > 0;
 
@@ -57,30 +50,15 @@ export function InspectionsScreen({
 
   return (
     <SiteScreen title={t('navigation.screen.Inspections')}>
-      {!!error && <Notice kind="error" message={error} style={styles.above} />}
-      {inspections.length > 0 && (
-        <>
-          <View style={[styles.above, !isPhone && styles.atEnd]}>
-            <Button {...start} disabled={!hasBays} />
-          </View>
-          <FlashList
-            data={inspections}
-            numColumns={isPhone ? 1 : 2}
-            keyExtractor={({ id }) => id}
-            renderItem={({ item }) => (
-              <InspectionCard data={data} inspection={item} onPress={handleOpen} />
-            )}
-            maintainVisibleContentPosition={{ disabled: true }}
-            contentContainerStyle={styles.list}
-            ListFooterComponent={
-              <Text variant="detail" color="textSecondary" style={styles.list}>
-                {t('inspections.keptOffline')}
-              </Text>
-            }
-          />
-        </>
+      {!!error && <Notice kind="error" message={error} style={styles.error} />}
+      {!isEmpty && (
+        <InspectionList
+          data={data}
+          action={<Button {...start} disabled={!hasBays} />}
+          onOpen={handleOpen}
+        />
       )}
-      {inspections.length === 0 && hasBays && (
+      {isEmpty && hasBays && (
         <EmptyState
           icon="clipboard"
           title={t('inspections.emptyTitle')}
@@ -88,7 +66,7 @@ export function InspectionsScreen({
           action={start}
         />
       )}
-      {inspections.length === 0 && !hasBays && (
+      {isEmpty && !hasBays && (
         <EmptyState
           icon="clipboard"
           title={t('inspections.noBaysTitle')}
@@ -124,7 +102,5 @@ export function InspectionsScreen({
 }
 
 const styles = StyleSheet.create({
-  above: { marginHorizontal: Spacing.lg, marginTop: Spacing.lg },
-  atEnd: { alignItems: 'flex-end' },
-  list: { padding: Spacing.sm },
+  error: { marginHorizontal: Spacing.lg, marginTop: Spacing.lg },
 });

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
@@ -20,32 +20,38 @@ interface Props {
   data: SiteData;
   inspectionId: string;
   row: RackRow;
+  /** The bays that the last sweep of this row marked OK, which Undo clears. */
+  swept?: string[];
+  onSwept: (bayIds?: string[]) => void;
   /** Left out when no other row has bays to check. */
   onNextRow?: () => void;
 }
 
-export function RowActions({ data, inspectionId, row, onNextRow }: Props): ReactElement {
+export function RowActions({
+  data,
+  inspectionId,
+  row,
+  swept,
+  onSwept,
+  onNextRow,
+}: Props): ReactElement {
   const { t } = useI18n();
   const isPhone = useBreakpoint() === 'phone';
   const { run, error } = useAction();
-  // By row id, so that coming back to a row still offers its Undo.
-  const [sweeps, setSweeps] = useState<Record<string, string[] | undefined>>({});
 
   const inspection = { siteId: data.site.id, inspectionId };
   const passable = passableBays(data, inspectionId, row);
   const heldBack = uncheckedBays(data, inspectionId, row).length - passable.length;
-  const swept = sweeps[row.id];
-  const remember = (bayIds?: string[]): void => setSweeps((all) => ({ ...all, [row.id]: bayIds }));
 
   const handleSweep = (): void => {
     const bayIds = passable.map((bay) => bayIdOf(row.id, bay));
     void run(checkBays(inspection, bayIds, 'ok'), () => {
       haptics.success();
-      remember(bayIds);
+      onSwept(bayIds);
     });
   };
   const handleUndo = (bayIds: string[]): void =>
-    void run(uncheckBays(inspection, bayIds), () => remember());
+    void run(uncheckBays(inspection, bayIds), () => onSwept());
 
   const next =
     onNextRow &&
@@ -64,7 +70,7 @@ export function RowActions({ data, inspectionId, row, onNextRow }: Props): React
       )}
       <View style={styles.buttons}>
         <Button
-          variant="secondary"
+          variant={passable.length > 0 ? 'primary' : 'secondary'}
           icon="check-square"
           label={t('inspections.restOk')}
           disabled={passable.length === 0}

@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
 import { EmptyState } from '@/components/EmptyState';
 import { SearchField } from '@/components/SearchField';
@@ -33,12 +32,10 @@ export function UserList({ users, onPress }: Props): ReactElement {
       {matches.length === 0 ? (
         <EmptyState icon="search" title={t('users.noMatch')} />
       ) : (
-        <FlashList
+        <FlatList
           data={matches}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => <UserRow user={item} onPress={onPress} />}
-          // Someone just invited comes first, and must not be kept above the top edge.
-          maintainVisibleContentPosition={{ disabled: true }}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.list}
         />
