@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest';
 
 import { LOCALES } from '@/i18n';
+import { describeProblem } from '@/i18n/describeProblem';
 import { messages } from '@/i18n/messages';
 import { readEmail, readNumber, readOptionalNumber, readText } from '@/i18n/readInput';
 import { LIMITS } from '@shared/schema/limits';
@@ -30,6 +31,13 @@ describe('translating', () => {
     expect(en.t('common.waitingToSync', { count: 1 })).toBe('1 item waiting to sync');
     expect(fr.t('common.waitingToSync', { count: 0 })).toBe('0 élément à synchroniser');
     expect(es.t('common.waitingToSync', { count: 0 })).toBe('0 elementos por sincronizar');
+  });
+
+  test('words a known problem, and passes on the server’s words for an unknown one', () => {
+    expect(describeProblem(fr.t, { code: 'reason_required', message: '' })).toBe(
+      'Un motif est requis',
+    );
+    expect(describeProblem(fr.t, { code: 'from_the_future', message: 'No way' })).toBe('No way');
   });
 
   test('writes numbers as the language does', () => {
@@ -66,6 +74,12 @@ describe('reading a field', () => {
   test('takes a decimal comma, and asks about a number that reads two ways', () => {
     expect(readNumber(en.t, ' 80,5 ', LIMITS.siteSizeM)).toEqual({ value: 80.5 });
     expect(readNumber(en.t, '1,050', LIMITS.siteSizeM).error).toMatch(/two ways/);
+  });
+
+  test.each([1.125, 80.5, 1050, 4999.999])('reads %d back from its starting text', (value) => {
+    for (const { t, format } of [en, fr, es]) {
+      expect(readNumber(t, format.typed(value), LIMITS.siteSizeM)).toEqual({ value });
+    }
   });
 
   test('names the range', () => {
