@@ -25,7 +25,7 @@ export function OfflineStrip({ pendingCount }: { pendingCount: number }): ReactE
       <Text variant="detail" color="onOffline" style={styles.detail}>
         {pendingCount > 0
           ? t('common.waitingToSync', { count: pendingCount })
-          : t('common.workIsKept')}
+          : t('common.keepWorking')}
       </Text>
     </View>
   );

@@ -51,7 +51,12 @@ export function Segmented<Value extends string | number | null>({
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', padding: Radius.row - Radius.field, borderRadius: Radius.row },
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    padding: Radius.row - Radius.field,
+    borderRadius: Radius.row,
+  },
   segment: {
     flexGrow: 1,
     flexShrink: 1,

@@ -1,7 +1,7 @@
-import type { ReactElement, Ref } from 'react';
+import { useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
-import { Fonts, Radius, Spacing, Typography } from '@/constants/theme';
+import { Fonts, Spacing, Typography } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import { cleanText, countCharacters } from '@shared/rules/text';
 
@@ -26,16 +26,26 @@ export function TextField({
   ...input
 }: Props): ReactElement {
   const { colors, scheme } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  const ring = [styles.ring, { outlineColor: error ? colors.high : colors.primaryText }];
   const counter = limit !== undefined && <Counter text={input.value} limit={limit} />;
   return (
     <Field label={label} hint={hint} error={error} style={style} accessory={counter}>
-      <View style={fieldBox(colors, error)}>
+      <View style={[fieldBox(colors, error), isFocused && ring]}>
         <TextInput
           aria-label={label}
           aria-invalid={!!error}
           keyboardAppearance={scheme}
           placeholderTextColor={colors.textSecondary}
           {...input}
+          onFocus={(event) => {
+            setIsFocused(true);
+            input.onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            input.onBlur?.(event);
+          }}
           style={[styles.input, input.multiline && styles.multiline, { color: colors.text }]}
         />
         {unit !== undefined && (
@@ -59,12 +69,14 @@ function Counter({ text, limit }: { text: string; limit: number }): ReactElement
 }
 
 const styles = StyleSheet.create({
+  ring: { outlineStyle: 'solid', outlineWidth: 2, outlineOffset: -1 },
   input: {
     flex: 1,
     minWidth: 0,
     alignSelf: 'stretch',
     padding: Spacing.md,
-    borderRadius: Radius.field,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
     fontFamily: Fonts.regular,
     fontSize: Typography.body.fontSize,
   },

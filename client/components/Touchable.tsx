@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import {
+  Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
@@ -16,7 +17,12 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'
 }
 
 /** Press feedback is a plain style with no animated value, since a list holds hundreds of these. */
-export function Touchable({ onPress, style, ...rest }: TouchableProps): ReactElement {
+export function Touchable({
+  onPress,
+  role = 'button',
+  style,
+  ...rest
+}: TouchableProps): ReactElement {
   const reducedMotion = useReducedMotion();
 
   const handlePress = (): void => {
@@ -24,10 +30,18 @@ export function Touchable({ onPress, style, ...rest }: TouchableProps): ReactEle
     onPress();
   };
 
+  // In a browser, Space presses only buttons by itself.
+  const handleKeyDown = (event: KeyboardEvent): void => {
+    if (event.key !== ' ' || rest.disabled) return;
+    event.preventDefault();
+    onPress();
+  };
+
   return (
     <Pressable
-      role="button"
+      role={role}
       {...rest}
+      {...(Platform.OS === 'web' && role !== 'button' && { onKeyDown: handleKeyDown })}
       onPress={handlePress}
       style={({ pressed }) => [
         style,

@@ -49,7 +49,7 @@ test('a copy goes out of date after a week offline, and can be removed', async (
   const page = await tablet.reopen();
   await expect(siteCard(page, name)).toContainText('Out of date');
 
-  await button(page, `Remove offline copy of ${name}`).click();
+  await button(page, `Remove copy of ${name}`).click();
   await button(page.getByRole('dialog'), 'Remove').click();
   await expect(siteCard(page, name)).toContainText('Not downloaded');
 });

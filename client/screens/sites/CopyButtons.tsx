@@ -61,7 +61,7 @@ export function CopyButtons({ site: { id, name }, copyState, action }: Props): R
         <Button
           compact
           variant="ghost"
-          label={t('common.remove')}
+          label={t('sites.remove')}
           aria-label={t('sites.removeCopy', { name })}
           onPress={() => setQuestion('remove')}
         />

@@ -44,15 +44,22 @@ export function SiteCard({ entry, now }: { entry: SiteEntry; now: number }): Rea
   return (
     <Card role="group" aria-label={name} style={styles.card}>
       <Touchable onPress={() => navigation.navigate('Site', { siteId })} style={styles.summary}>
-        <View style={[styles.names, canEdit && styles.besideEdit]}>
-          <Text variant="section" numberOfLines={2}>
+        <View style={styles.names}>
+          <Text variant="section" style={canEdit && styles.besideEdit}>
             {name}
           </Text>
-          {city !== '' && (
-            <Text variant="detail" color="textSecondary" numberOfLines={1}>
+          <View style={[styles.line, styles.place]}>
+            <Text variant="detail" color="textSecondary" numberOfLines={1} style={styles.city}>
               {city}
             </Text>
-          )}
+            {pending > 0 && (
+              <Badge
+                tone="medium"
+                icon="upload-cloud"
+                label={t('sites.pending', { count: pending })}
+              />
+            )}
+          </View>
         </View>
         <PriorityCounts counts={openCounts} />
         <View style={styles.line}>
@@ -74,18 +81,11 @@ export function SiteCard({ entry, now }: { entry: SiteEntry; now: number }): Rea
         />
       )}
       <View style={[styles.line, styles.footer, { borderColor: colors.hairline }]}>
-        <View style={[styles.line, styles.badges]}>
+        <View style={[styles.line, styles.fill]}>
           {download ? (
             <DownloadProgress download={download} />
           ) : (
             <Badge {...COPY_LOOKS[copyState]} label={t(`sites.copy.${copyState}`)} />
-          )}
-          {pending > 0 && (
-            <Badge
-              tone="medium"
-              icon="upload-cloud"
-              label={t('sites.pending', { count: pending })}
-            />
           )}
         </View>
         <CopyButtons site={entry.card} copyState={copyState} action={action} />
@@ -98,12 +98,13 @@ export function SiteCard({ entry, now }: { entry: SiteEntry; now: number }): Rea
 const styles = StyleSheet.create({
   card: { flexGrow: 1, gap: 0, margin: Spacing.sm, padding: 0 },
   summary: { flexGrow: 1, gap: Spacing.md, padding: Spacing.lg, paddingBottom: Spacing.md },
-  names: { flexGrow: 1 },
+  names: { flexGrow: 1, gap: 4 },
+  place: { flexWrap: 'wrap' },
+  city: { flexGrow: 1, flexShrink: 1 },
   besideEdit: { paddingRight: Sizes.target },
   edit: { position: 'absolute', top: Spacing.sm, right: Spacing.xs },
   line: { flexDirection: 'row', alignItems: 'center', gap: Spacing.xs },
   fill: { flex: 1 },
   footer: { padding: Spacing.sm, paddingLeft: Spacing.lg, borderTopWidth: 1 },
-  badges: { flex: 1, flexWrap: 'wrap' },
   error: { margin: Spacing.sm, marginTop: 0 },
 });
