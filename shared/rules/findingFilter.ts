@@ -66,6 +66,13 @@ export interface Filterable {
   dueAt: number;
 }
 
+/** A High is due at once, even on a screen whose clock last ticked before it was saved. */
+function overdueFrom(finding: Finding, mediumDueDays: number): number {
+  const due = dueAt(finding, mediumDueDays);
+  if (due === null) return Infinity;
+  return effectivePriority(finding) === 'high' ? 0 : due;
+}
+
 export const filterablesOfRow = memoByIdentity(({ mediumDueDays }: Site) =>
   memoByIdentity((findings: RowContent['findings']): Filterable[] => {
     let rowKey: string;
@@ -77,7 +84,7 @@ export const filterablesOfRow = memoByIdentity(({ mediumDueDays }: Site) =>
       component: finding.componentType,
       // A closing that awaits review has resolved nothing yet.
       status: finding.needsReview && isClosed(finding.status) ? 'open' : finding.status,
-      dueAt: dueAt(finding, mediumDueDays) ?? Infinity,
+      dueAt: overdueFrom(finding, mediumDueDays),
     }));
   }),
 );

@@ -46,10 +46,13 @@ function readCode(
       const after = words.slice(end);
       const takeNumber = (): number => (NUMBER.test(after[0] ?? '') ? Number(after.shift()) : 0);
       const [level, position] = [takeNumber(), takeNumber()];
-      const test: Test = ({ rowKey, keys: { place } }) =>
+      const isThere: Test = ({ rowKey, keys: { place } }) =>
         bays.get(rowKey) === place.bay &&
         (!level || level === place.level) &&
         (!position || position === place.position);
+      // `M12` is a bay of row M, but also a bolt.
+      const asText = words.slice(start, words.length - after.length).join(' ');
+      const test: Test = (entry) => isThere(entry) || entry.keys.text.includes(asText);
       return { test, others: [...words.slice(0, start), ...after] };
     }
   }
@@ -72,7 +75,7 @@ export function searchFindings(
   const code = readCode(words, vocabulary.rows);
   const tests = (code?.others ?? words).map((word) => wordTest(word, vocabulary));
   if (code) tests.unshift(code.test);
-  const isPhrase = code !== null || words.length > 1;
+  const isPhrase = words.length > 1;
   return entries.filter(
     (entry) => tests.every((test) => test(entry)) || (isPhrase && entry.keys.text.includes(phrase)),
   );

@@ -63,4 +63,6 @@ export function LatestInspectionCard({ data }: { data: SiteData }): ReactElement
   );
 }
 
-const styles = StyleSheet.create({ card: { flexGrow: 1, borderRadius: Radius.card } });
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, justifyContent: 'space-between', borderRadius: Radius.card },
+});

@@ -19,7 +19,7 @@ export function LocationsCard({ data }: { data: SiteData }): ReactElement {
 
   return (
     <Card title={t('dashboard.locations')} style={styles.card}>
-      <View>
+      <View style={styles.spread}>
         <Touchable onPress={() => toLocations({ over: true, blocked: true })} style={styles.figure}>
           <Text variant="number" color={overOrBlocked > 0 ? 'highText' : 'text'}>
             {format.number(overOrBlocked)}
@@ -48,4 +48,8 @@ export function LocationsCard({ data }: { data: SiteData }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ card: { flexGrow: 1 }, figure: { paddingBottom: Spacing.xs } });
+const styles = StyleSheet.create({
+  card: { flexGrow: 1 },
+  spread: { flexGrow: 1, justifyContent: 'space-between' },
+  figure: { paddingBottom: Spacing.xs },
+});

@@ -15,7 +15,13 @@ export function RecordButton(): ReactElement {
   const siteId = useSiteId();
   const { t } = useI18n();
   const [isPicking, setIsPicking] = useState(false);
-  const Opener = useBreakpoint() === 'phone' ? IconButton : Button;
+  const isPhone = useBreakpoint() === 'phone';
+  const opener = {
+    variant: 'band',
+    icon: 'plus',
+    label: t('list.record'),
+    onPress: () => setIsPicking(true),
+  } as const;
 
   const handlePick = (bayId: string): void => {
     setIsPicking(false);
@@ -24,12 +30,7 @@ export function RecordButton(): ReactElement {
 
   return (
     <>
-      <Opener
-        variant="band"
-        icon="plus"
-        label={t('list.record')}
-        onPress={() => setIsPicking(true)}
-      />
+      {isPhone ? <IconButton {...opener} /> : <Button compact {...opener} />}
       {isPicking && (
         <BayPicker
           siteId={siteId}
