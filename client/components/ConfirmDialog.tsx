@@ -4,14 +4,12 @@ import { useI18n } from '@/hooks/useI18n';
 
 import { Button } from './Button';
 import { Dialog, type DialogProps } from './Dialog';
-import { Notice } from './Notice';
 
 interface Props extends Omit<DialogProps, 'actions'> {
   confirmLabel: string;
   cancelLabel?: string;
   destructive?: boolean;
   busy?: boolean;
-  error?: string | null;
   onConfirm: () => void;
 }
 
@@ -20,9 +18,7 @@ export function ConfirmDialog({
   cancelLabel,
   destructive,
   busy,
-  error,
   onConfirm,
-  children,
   ...dialog
 }: Props): ReactElement {
   const { t } = useI18n();
@@ -41,10 +37,5 @@ export function ConfirmDialog({
       />
     </>
   );
-  return (
-    <Dialog {...dialog} actions={actions}>
-      {children}
-      {!!error && <Notice kind="error" message={error} />}
-    </Dialog>
-  );
+  return <Dialog {...dialog} actions={actions} />;
 }

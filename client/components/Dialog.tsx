@@ -9,6 +9,7 @@ import { useTheme } from '@/hooks/useTheme';
 
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
+import { Notice } from './Notice';
 import { Text } from './Text';
 
 export interface DialogProps {
@@ -17,6 +18,8 @@ export interface DialogProps {
   message?: string;
   icon?: IconName;
   tone?: Tone;
+  /** Stays in view above the buttons, however long the body is. */
+  error?: string | null;
   /** Called for Escape and Android's Back. A stray tap outside closes nothing. */
   onClose: () => void;
   /** Buttons, with the main one last. One of them must close the dialog. */
@@ -30,6 +33,7 @@ export function Dialog({
   message,
   icon,
   tone,
+  error,
   onClose,
   actions,
   children,
@@ -67,6 +71,7 @@ export function Dialog({
             {message !== undefined && <Text>{message}</Text>}
             {children}
           </ScrollView>
+          {!!error && <Notice kind="error" message={error} style={styles.error} />}
           <View style={[styles.actions, !isPhone && styles.actionsInRow]}>{actions}</View>
         </View>
       </KeyboardAvoidingView>
@@ -92,6 +97,7 @@ const styles = StyleSheet.create({
   },
   title: { flex: 1 },
   body: { gap: Spacing.md, paddingHorizontal: Spacing.lg, paddingVertical: Spacing.xs },
+  error: { marginHorizontal: Spacing.lg, marginTop: Spacing.sm },
   actions: { flexDirection: 'column-reverse', gap: Spacing.sm, padding: Spacing.lg },
   actionsInRow: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
 });

@@ -1,9 +1,7 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useRef, useState, type ReactElement } from 'react';
 
-import { ConfirmDialog } from '@/components/ConfirmDialog';
-
-import { useI18n } from './useI18n';
+import { DiscardDialog } from '@/components/DiscardDialog';
 
 interface LeaveGuard {
   /** Render this anywhere in the screen. */
@@ -15,7 +13,6 @@ interface LeaveGuard {
 /** Asks before any kind of Back throws typed text away. */
 export function useLeaveGuard(hasChanges: boolean): LeaveGuard {
   const navigation = useNavigation();
-  const { t } = useI18n();
   const [heldAction, setHeldAction] = useState<NavigationAction | null>(null);
   const isAllowed = useRef(false);
 
@@ -26,13 +23,8 @@ export function useLeaveGuard(hasChanges: boolean): LeaveGuard {
 
   return {
     question: heldAction && (
-      <ConfirmDialog
-        destructive
-        title={t('common.discardTitle')}
-        message={t('common.discardMessage')}
-        confirmLabel={t('common.discard')}
-        cancelLabel={t('common.keepEditing')}
-        onConfirm={() => navigation.dispatch(heldAction)}
+      <DiscardDialog
+        onDiscard={() => navigation.dispatch(heldAction)}
         onClose={() => setHeldAction(null)}
       />
     ),
