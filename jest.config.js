@@ -18,7 +18,10 @@ const project = (platform) => ({
   roots: ['<rootDir>/test/native'],
   testMatch: ['**/*.test.ts?(x)'],
   moduleNameMapper: { '^@/(.*)': '<rootDir>/client/$1', '^@shared/(.*)': '<rootDir>/shared/$1' },
-  setupFilesAfterEnv: ['<rootDir>/test/native/support/setup.ts'],
+  setupFilesAfterEnv: [
+    '<rootDir>/test/native/support/setup.ts',
+    '<rootDir>/test/native/support/nativeViews.ts',
+  ],
   transformIgnorePatterns: [
     `/node_modules/(?!${TRANSPILED.join('|')})`,
     '/node_modules/(@react-native/babel-preset|react-native-worklets/plugin)/',

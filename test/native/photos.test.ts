@@ -1,4 +1,4 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 
 import { createDeviceAdapters } from '@/lib/device';
 import { Engine } from '@/sync/engine';
@@ -82,8 +82,8 @@ test('queued photos show and upload after an update moves the documents folder',
   const { deficiencyId, photos } = await recordWith(shot, shot);
   await engine.stop();
 
-  const moved = new Directory(Paths.bundle, 'documents-after-update');
-  await Paths.document.move(moved);
+  const moved = Paths.document;
+  moved.rename('documents-after-update');
   const update = jest.replaceProperty(expoModules.FileSystem, 'documentDirectory', moved.uri);
   await startApp();
 

@@ -1,17 +1,17 @@
-import { execFile, spawn } from 'node:child_process';
+import { execFile } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { createInterface } from 'node:readline';
 import { promisify } from 'node:util';
 
 import { startMailCatcher } from '../../../dev/mailCatcher';
 import { startSsoProvider, type SsoAccount } from '../../../dev/ssoProvider';
 import { listen } from '../../../server/lib/listen';
 import { createTestDatabase } from '../../support/database';
+import { launchServer } from '../../support/serverProcess';
 
 export type ProductionServer = Awaited<ReturnType<typeof startProductionServer>>;
 
@@ -20,26 +20,6 @@ async function freePort() {
   const port = await listen(probe);
   await once(probe.close(), 'close');
   return port;
-}
-
-/** Resolves once the server listens, with a function that ends it. */
-async function launch(env: NodeJS.ProcessEnv) {
-  const child = spawn(process.execPath, ['dist/server/index.mjs'], {
-    env,
-    stdio: ['ignore', 'pipe', 'inherit'],
-  });
-  const exited = once(child, 'exit');
-  await new Promise<void>((resolve, reject) => {
-    createInterface(child.stdout).on('line', (line) => {
-      if (line.includes('"msg":"listening"')) resolve();
-      if (line.includes('"statusCode":500')) console.error(line);
-    });
-    exited.then(([code]) => reject(new Error(`The server exited with ${code}`)));
-  });
-  return async () => {
-    child.kill('SIGKILL');
-    await exited;
-  };
 }
 
 /** The built server as a child process, with its own database, photo folder and mail server. */
@@ -64,7 +44,8 @@ export async function startProductionServer({ sso = false, webDir = 'dist/web' }
     WEB_DIR: webDir,
     ...provider?.settings,
   };
-  let kill = await launch(env);
+  const launch = () => launchServer(['dist/server/index.mjs'], env);
+  let running = await launch();
 
   return {
     url,
@@ -79,15 +60,15 @@ export async function startProductionServer({ sso = false, webDir = 'dist/web' }
     },
     /** Devices keep their network meanwhile, and get no answer. */
     async whileDown(steps: () => Promise<void>) {
-      await kill();
+      await running.kill();
       try {
         await steps();
       } finally {
-        kill = await launch(env);
+        running = await launch();
       }
     },
     async stop() {
-      await kill();
+      await running.kill();
       await provider?.stop();
       await Promise.all([mailCatcher.stop(), database.drop(), rm(photoDir, { recursive: true })]);
     },

@@ -5,8 +5,11 @@ import { imageModule } from './imageModule';
 
 export const keychain = new Map<string, string>();
 
+const granted = async () => ({ status: 'granted', granted: true, canAskAgain: true });
+
 /** Expo's native modules by name. Those not listed here come from Expo's own mocks. */
 export const expoModules = {
+  ExpoCamera: { getCameraPermissionsAsync: granted, requestCameraPermissionsAsync: granted },
   ExpoFetchModule: fetchModule,
   ExpoImageManipulator: imageModule,
   ExpoSecureStore: {

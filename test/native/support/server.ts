@@ -9,7 +9,7 @@ export function serverForThisFile() {
   let exited: Promise<unknown>;
 
   beforeAll(() => {
-    child = fork(require.resolve('./serverProcess'), { execArgv: ['--import', 'tsx'] });
+    child = fork(require.resolve('./serverMain'), { execArgv: ['--import', 'tsx'] });
     exited = once(child, 'exit');
   });
   afterAll(async () => {
@@ -24,7 +24,7 @@ export function serverForThisFile() {
   }
 
   return {
-    /** An admin with a one-row site. The app is pointed at the server. */
+    /** An inspector with a one-row site. The app is pointed at the server. */
     async newCustomer() {
       const customer = await ask('newCustomer');
       setServerUrl(customer.url);
