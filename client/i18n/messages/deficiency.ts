@@ -64,6 +64,7 @@ export const deficiency = defineMessages({
       confirmTitle: 'Confirm the outcome?',
       confirmMessage:
         'It stays %{status}, with priority %{priority}, and no longer blocks any location.',
+      unblock: 'Confirm and unblock',
       restore: 'Restore as High',
     },
   },
@@ -132,6 +133,7 @@ export const deficiency = defineMessages({
       confirmTitle: 'Confirmer le résultat\u00a0?',
       confirmMessage:
         'Elle garde l’état %{status} et la priorité %{priority}, et ne bloque plus aucun emplacement.',
+      unblock: 'Confirmer et débloquer',
       restore: 'Rétablir en priorité haute',
     },
   },
@@ -198,6 +200,7 @@ export const deficiency = defineMessages({
       confirmTitle: '¿Confirmar el resultado?',
       confirmMessage:
         'Queda como %{status}, con prioridad %{priority}, y ya no bloquea ninguna ubicación.',
+      unblock: 'Confirmar y desbloquear',
       restore: 'Restablecer como alta',
     },
   },

@@ -54,7 +54,7 @@ export function ReviewCard({ finding }: { finding: Deficiency }): ReactElement {
             status: t(`common.status.${toConfirm.status}`),
             priority: t(`common.priority.${toConfirm.priority}`),
           })}
-          confirmLabel={t('deficiency.review.confirm')}
+          confirmLabel={t('deficiency.review.unblock')}
           onConfirm={() => handleReview(toConfirm, 'confirmed')}
           onClose={() => setToConfirm(null)}
         />

@@ -1,9 +1,17 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
-import type { TestSite } from './organization';
+import type { Role } from '@shared/schema/accounts';
+
+import { download } from '../../support/syncApi';
+import type { Device, DeviceOptions } from './device';
+import type { Organization, TestSite } from './organization';
 
 export function button(within: Page | Locator, name: string) {
   return within.getByRole('button', { name, exact: true });
+}
+
+export function field(page: Page, name: string) {
+  return page.getByRole('textbox', { name });
 }
 
 /** Covered screens stay in the page, so text is looked for among what shows. */
@@ -23,12 +31,45 @@ export function findingPath(site: TestSite, deficiencyId: string) {
   return `/app/sites/${site.id}/deficiencies/${deficiencyId}`;
 }
 
+interface Start extends DeviceOptions {
+  role?: Role;
+  /** The fields of a finding that the bay already has. */
+  finding?: object;
+}
+
+/** A new site, and a signed-in user who has bay A-02 of it open. */
+export async function startAtBay(
+  { org, device },
+  { role = 'inspector', finding, ...options }: Start = {},
+) {
+  const site: TestSite = await org.addSite();
+  const findingId: string =
+    finding && (await org.addDeficiency(site.id, site.bayId('A', 2), finding));
+  const tablet: Device = await device(await org.invite(role, { siteIds: [site.id] }), options);
+  await tablet.page.goto(bayPath(site, 2));
+  await expectBay(tablet.page, 'A-02');
+  return { site, findingId, tablet, page: tablet.page };
+}
+
+export async function expectBay(page: Page, code: string) {
+  await expect(page.getByRole('heading', { name: `Bay ${code}`, exact: true })).toBeVisible();
+}
+
+export async function serverFindings(org: Organization, site: TestSite) {
+  const { data } = await download(org.api, site.id);
+  return [...data.contents.values()].flatMap(({ findings }) => [...findings.values()]);
+}
+
+export function rackPart(page: Page, name: string) {
+  return button(page.getByRole('group', { name: 'Front view' }), name);
+}
+
 /** From Bay detail: taps a part of the drawing, its damage and a priority. */
 export async function fillFinding(
   page: Page,
-  { part = 'Beam, Level 2, front', damage = 'Bent', priority = 'Medium' } = {},
+  { part = 'Beam · Level 2, front', damage = 'Bent', priority = 'Medium' } = {},
 ) {
-  await button(page, part).tap();
+  await rackPart(page, part).tap();
   await page.getByRole('checkbox', { name: damage }).tap();
   await page.getByRole('radio', { name: new RegExp(`^${priority}`) }).tap();
 }
