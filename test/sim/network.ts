@@ -64,9 +64,13 @@ export function heldNetwork(server, dice, witness) {
   return {
     fetchFor: (sender) => (url, init) =>
       new Promise((resolve, reject) => {
-        held.push({ sender, url, path: new URL(url).pathname, init, resolve, reject });
-        // A request that its device has given up can still reach the server.
-        init.signal.addEventListener('abort', () => reject(init.signal.reason));
+        const message = { sender, url, path: new URL(url).pathname, init, resolve, reject };
+        held.push(message);
+        init.signal.addEventListener('abort', () => {
+          // A write that its device has given up can still reach the server. A read no longer matters.
+          if (init.method === 'GET' && held.includes(message)) take(message);
+          reject(init.signal.reason);
+        });
       }),
     async moveOneBadly() {
       if (held.length === 0) return;
