@@ -6,6 +6,8 @@ import { ConfirmDialog } from './ConfirmDialog';
 
 interface Props {
   visible?: boolean;
+  busy?: boolean;
+  error?: string | null;
   onDiscard: () => void;
   onClose: () => void;
 }

@@ -10,11 +10,14 @@ import { describeProblem } from '@/i18n/describeProblem';
 import { SiteScreen } from '@/navigation/SiteScreen';
 import { useAppSelector } from '@/store/hooks';
 import { selectSiteData } from '@/store/selectors';
+import type { ProblemCode } from '@/types/engine';
 import type { RootNavigation } from '@/types/routes';
 
 import { DownloadProgress } from './DownloadProgress';
 import { LowStorageDialog } from './LowStorageDialog';
 import { useSiteOpening, type Opening } from './useSiteOpening';
+
+const NO_SUCH_SITE: ProblemCode[] = ['site_forbidden', 'not_found', 'invalid_request'];
 
 interface Props {
   siteId: string;
@@ -65,7 +68,7 @@ function Obstacle({ siteId, opening, onInsist, onLeave }: ObstacleProps): ReactE
   }
   if (opening === 'underWay') return <LoadingState />;
   if (opening === 'lowStorage') return <LowStorageDialog onConfirm={onInsist} onClose={onLeave} />;
-  if (opening === 'finished' || opening.code === 'site_forbidden' || opening.code === 'not_found') {
+  if (opening === 'finished' || NO_SUCH_SITE.includes(opening.code)) {
     return (
       <EmptyState
         icon="slash"

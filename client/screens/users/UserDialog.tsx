@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { ConfirmDialog } from '@/components/ConfirmDialog';
+import { DiscardDialog } from '@/components/DiscardDialog';
 import { Field } from '@/components/Field';
 import { Segmented } from '@/components/Segmented';
 import { TextField } from '@/components/TextField';
@@ -110,14 +111,9 @@ export function UserDialog({ user, onSaved, onClose }: Props): ReactElement {
           />
         </Field>
       )}
-      <ConfirmDialog
+      <DiscardDialog
         visible={asksToDiscard}
-        destructive
-        title={t('common.discardTitle')}
-        message={t('common.discardMessage')}
-        confirmLabel={t('common.discard')}
-        cancelLabel={t('common.keepEditing')}
-        onConfirm={onClose}
+        onDiscard={onClose}
         onClose={() => setAsksToDiscard(false)}
       />
     </ConfirmDialog>
