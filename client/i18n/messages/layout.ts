@@ -48,7 +48,8 @@ export const layout = defineMessages({
       across: 'Left to right',
       down: 'Top to bottom',
       codeTaken: 'Another row already has the code %{code}',
-      needsRoom: 'This needs %{widthM} × %{depthM} m, and the site is %{width} × %{depth} m.',
+      needsRoom:
+        'This needs %{widthM}\u00a0×\u00a0%{depthM}\u00a0m, and the site is %{width}\u00a0×\u00a0%{depth}\u00a0m.',
       enlarge: 'Enlarge site',
       checkFields: 'Check the fields marked in red',
       add: { one: 'Add %{count} row', other: 'Add %{count} rows' },
@@ -116,7 +117,8 @@ export const layout = defineMessages({
       across: 'De gauche à droite',
       down: 'De haut en bas',
       codeTaken: 'Une autre rangée porte déjà le code %{code}',
-      needsRoom: 'Il faut %{widthM} × %{depthM} m, et le site mesure %{width} × %{depth} m.',
+      needsRoom:
+        'Il faut %{widthM}\u00a0×\u00a0%{depthM}\u00a0m, et le site mesure %{width}\u00a0×\u00a0%{depth}\u00a0m.',
       enlarge: 'Agrandir le site',
       checkFields: 'Vérifiez les champs en rouge',
       add: { one: 'Ajouter %{count} rangée', other: 'Ajouter %{count} rangées' },
@@ -185,7 +187,8 @@ export const layout = defineMessages({
       across: 'De izquierda a derecha',
       down: 'De arriba abajo',
       codeTaken: 'Otra alineación ya tiene el código %{code}',
-      needsRoom: 'Hacen falta %{widthM} × %{depthM} m y el centro mide %{width} × %{depth} m.',
+      needsRoom:
+        'Hacen falta %{widthM}\u00a0×\u00a0%{depthM}\u00a0m y el centro mide %{width}\u00a0×\u00a0%{depth}\u00a0m.',
       enlarge: 'Ampliar el centro',
       checkFields: 'Revise los campos marcados en rojo',
       add: { one: 'Añadir %{count} alineación', other: 'Añadir %{count} alineaciones' },

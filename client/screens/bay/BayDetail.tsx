@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
@@ -22,6 +22,8 @@ import { ComponentList } from './ComponentList';
 import type { RackPart } from './elevationGeometry';
 import { WalkBar } from './WalkBar';
 
+const MOST_LEVELS_ABOVE_FINDINGS = 10;
+
 interface Props {
   view: BayView;
   inspectionId: string | undefined;
@@ -36,6 +38,11 @@ export function BayDetail({ view, inspectionId, onWalk, onRecord }: Props): Reac
   const [capacityEdit, setCapacityEdit] = useState<{ locationId?: string }>();
   const bay = { siteId: view.row.siteId, bayId: view.id };
 
+  const drawingPane = useRef<ScrollView>(null);
+  const drawingFillsScreen = breakpoint === 'phone' || view.levelCount > MOST_LEVELS_ABOVE_FINDINGS;
+  const findingsLead = breakpoint !== 'wide' && drawingFillsScreen && view.unresolved.length > 0;
+
+  const findings = <BayFindings view={view} inspectionId={inspectionId} />;
   const drawing = (
     <Card style={styles.drawing}>
       <BayElevation {...bay} onPressPart={onRecord} />
@@ -58,7 +65,14 @@ export function BayDetail({ view, inspectionId, onWalk, onRecord }: Props): Reac
       <TwoPane
         main="right"
         left={
-          <ScrollView contentContainerStyle={[styles.column, styles.tall]}>{drawing}</ScrollView>
+          <ScrollView
+            ref={drawingPane}
+            // A tall bay opens at the floor, where most damage is.
+            onContentSizeChange={() => drawingPane.current?.scrollToEnd({ animated: false })}
+            contentContainerStyle={[styles.column, styles.tall]}
+          >
+            {drawing}
+          </ScrollView>
         }
         right={
           <ScrollView
@@ -68,8 +82,9 @@ export function BayDetail({ view, inspectionId, onWalk, onRecord }: Props): Reac
           >
             <BlockedNotice view={view} onWalk={onWalk} />
             <UnsavedDrafts {...bay} />
+            {findingsLead && findings}
             {breakpoint !== 'wide' && drawing}
-            <BayFindings view={view} inspectionId={inspectionId} />
+            {!findingsLead && findings}
             <ComponentList view={view} onPressPart={onRecord} />
             <BayLocations
               view={view}

@@ -8,6 +8,7 @@ import { useTheme } from '@/hooks/useTheme';
 import { partText } from '@/screens/deficiency/positionText';
 import { useBay } from '@/store/bays';
 import { parsePosition } from '@shared/rules/position';
+import { POSITION_PARTS } from '@shared/rules/positionParts';
 
 import {
   measureElevation,
@@ -91,9 +92,12 @@ function PartButton({ target: { area, ...part }, onPress }: PartButtonProps): Re
   );
 }
 
-function SelectionRing({ rack, part }: { rack: Elevation; part: RackPart }): ReactElement {
+function SelectionRing({ rack, part }: { rack: Elevation; part: RackPart }): ReactElement | null {
   const { colors } = useTheme();
-  const { x, y } = spotOf(rack, part.componentType, parsePosition(part.componentPosition) ?? {});
+  const position = parsePosition(part.componentPosition) ?? {};
+  const telling = POSITION_PARTS[part.componentType].includes('side') ? 'side' : 'level';
+  if (!position[telling]) return null;
+  const { x, y } = spotOf(rack, part.componentType, position);
   const place = { left: x - Sizes.gloveTarget / 2, top: y - Sizes.gloveTarget / 2 };
   return (
     <View style={[styles.halo, place, { borderColor: colors.card }]}>

@@ -8,6 +8,7 @@ import { Text } from '@/components/Text';
 import { Spacing } from '@/constants/theme';
 import { useI18n } from '@/hooks/useI18n';
 import { FindingRow } from '@/screens/deficiency/FindingRow';
+import { partText } from '@/screens/deficiency/positionText';
 import { RecheckButtons } from '@/screens/deficiency/RecheckButtons';
 import type { BayView } from '@/store/bays';
 import type { RootNavigation } from '@/types/routes';
@@ -33,6 +34,9 @@ export function BayFindings({
       {unresolved.length === 0 && <Text color="textSecondary">{t('bay.findings.none')}</Text>}
       {unresolved.map((finding) => (
         <View key={finding.id} style={styles.finding}>
+          <Text variant="detailStrong" color="textSecondary">
+            {partText(t, finding)}
+          </Text>
           <FindingRow finding={finding} rowCode={row.code} onPress={handleOpen} />
           <RecheckButtons finding={finding} inspectionId={inspectionId} />
         </View>

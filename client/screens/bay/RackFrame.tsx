@@ -78,10 +78,10 @@ export function FrameFront({ rack }: { rack: Elevation }): ReactElement {
         />
       ))}
       {countTo(rack.levelCount).map((level) => (
-        <G key={level} transform={`translate(${FRONT_X + 3} ${beamTop(rack, level)})`}>
+        <G key={level} transform={`translate(${FRONT_X + 9} ${beamTop(rack, level)})`}>
           <Rect y={-7} width={14} height={BEAM_HEIGHT + 18} rx={2.5} fill={colors.rackBeamEdge} />
-          <Circle cx={6} cy={0} r={2.2} fill={colors.onPrimary} />
-          <Circle cx={6} cy={BEAM_HEIGHT + 4} r={2.2} fill={colors.onPrimary} />
+          <Circle cx={7} cy={0} r={2.2} fill={colors.onPrimary} />
+          <Circle cx={7} cy={BEAM_HEIGHT + 4} r={2.2} fill={colors.onPrimary} />
         </G>
       ))}
       {[FRONT_X - 24, FRONT_X + 24].map((x) => (

@@ -6,6 +6,7 @@ import { PRIORITY_ICONS } from '@/components/PriorityBadge';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { Radius, Sizes, Spacing, Tones } from '@/constants/theme';
+import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { useI18n } from '@/hooks/useI18n';
 import { useTheme } from '@/hooks/useTheme';
 import type { Priority } from '@shared/schema/deficiency';
@@ -21,6 +22,8 @@ export interface Tile {
 export function TileGrid({ title, tiles }: { title: string; tiles: Tile[] }): ReactElement | null {
   const { t } = useI18n();
   const { colors } = useTheme();
+  // Five or seven tiles fill a line of the dialog.
+  const minWidth = useBreakpoint() === 'phone' ? 59 : 63;
   if (tiles.length === 0) return null;
   return (
     <View style={styles.section}>
@@ -35,7 +38,7 @@ export function TileGrid({ title, tiles }: { title: string; tiles: Tile[] }): Re
               key={name}
               aria-label={priority ? `${name}, ${t(`common.priority.${priority}`)}` : name}
               onPress={onPress}
-              style={[styles.tile, { backgroundColor: colors[priority ?? 'inset'] }]}
+              style={[styles.tile, { minWidth, backgroundColor: colors[priority ?? 'inset'] }]}
             >
               {priority && <Icon name={PRIORITY_ICONS[priority]} size={14} color={ink} />}
               <Text variant="button" color={ink}>
@@ -53,7 +56,6 @@ const styles = StyleSheet.create({
   section: { gap: Spacing.xs },
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: Spacing.xs },
   tile: {
-    minWidth: Sizes.gloveTarget + 3,
     minHeight: Sizes.gloveTarget,
     alignItems: 'center',
     justifyContent: 'center',

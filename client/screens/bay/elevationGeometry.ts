@@ -1,8 +1,7 @@
+import { Sizes } from '@/constants/theme';
 import type { Rectangle } from '@shared/rules/layout';
 import { formatPosition, type ComponentPosition } from '@shared/rules/position';
 import type { ComponentType } from '@shared/schema/deficiency';
-
-import { Sizes } from '@/constants/theme';
 
 export interface RackPart {
   componentType: ComponentType;
@@ -27,7 +26,7 @@ export interface Elevation {
 
 export const SIDES = ['left', 'right'] as const;
 /** The middle of the left front upright. The right frame mirrors the left. */
-export const FRONT_X = 38;
+export const FRONT_X = 44;
 export const BEAM_HEIGHT = 16;
 export const TOP = 8;
 
@@ -43,7 +42,7 @@ export function measureElevation(
   const share = Math.floor(LEVELS_HEIGHT / levelCount);
   const levelHeight = Math.max(COLUMN, Math.min(share, TALLEST_LEVEL, Math.floor(width / 3)));
   const height = TOP + levelCount * levelHeight + COLUMN;
-  const rearX = FRONT_X + Math.min(62, width * 0.14);
+  const rearX = FRONT_X + Math.min(58, width * 0.125);
   return { width, height, levelCount, positionCount, levelHeight, floorY: height - 22, rearX };
 }
 
@@ -90,7 +89,7 @@ export function spotOf(
     bracing: [onSide((FRONT_X + rack.rearX) / 2 + 3), aboveBeam],
     baseplate: [onSide(post), onFloor],
     anchor: [onSide(post + 26), onFloor],
-    beam_connector: [onSide(post + 16), onBeam],
+    beam_connector: [onSide(post + 18), onBeam],
     safety_lock: [onSide(post), onBeam],
     row_spacer: [onSide(rack.rearX), aboveBeam],
     column_guard: [onSide(post), onFloor - 26],

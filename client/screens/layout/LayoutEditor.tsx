@@ -31,8 +31,6 @@ export function LayoutEditor({ data, onClose }: Props): ReactElement {
   const selected = rows.find(({ id }) => id === selectedId);
   const moves = useRowMoves(selected);
 
-  if (form) return <RowForm data={data} row={form.row} onClose={() => setForm(undefined)} />;
-
   const select = (id: string | undefined): void => {
     if (id !== selectedId) moves.forget();
     setSelectedId(id);
@@ -50,44 +48,49 @@ export function LayoutEditor({ data, onClose }: Props): ReactElement {
 
   return (
     <>
-      <Toolbar end={<Button compact icon="check" label={t('common.done')} onPress={onClose} />}>
-        <Button
-          compact
-          variant="secondary"
-          icon="plus"
-          label={t('layout.addRows')}
-          onPress={() => openForm()}
-        />
-      </Toolbar>
-      <View style={styles.plan}>
-        <Plan
-          site={data.site}
-          rows={coloured}
-          frame="site"
-          selected={selected}
-          onTap={(address) => select(address?.row.id)}
-          onDrop={moves.drop}
-        />
-        <View style={styles.notices}>
-          {moves.error && <Notice kind="error" message={moves.error} />}
-          {overlapped && (
-            <Notice kind="warning" message={t('layout.overlaps', { code: overlapped.code })} />
-          )}
+      {form && <RowForm data={data} row={form.row} onClose={() => setForm(undefined)} />}
+      <View style={form ? styles.waiting : styles.fill}>
+        <Toolbar end={<Button compact icon="check" label={t('common.done')} onPress={onClose} />}>
+          <Button
+            compact
+            variant="secondary"
+            icon="plus"
+            label={t('layout.addRows')}
+            onPress={() => openForm()}
+          />
+        </Toolbar>
+        <View style={styles.fill}>
+          <Plan
+            site={data.site}
+            rows={coloured}
+            frame="site"
+            selected={selected}
+            onTap={(address) => select(address?.row.id)}
+            onDrop={moves.drop}
+          />
+          <View style={styles.notices}>
+            {moves.error && <Notice kind="error" message={moves.error} />}
+            {overlapped && (
+              <Notice kind="warning" message={t('layout.overlaps', { code: overlapped.code })} />
+            )}
+          </View>
         </View>
+        <RowActions
+          rows={rows}
+          selected={selected}
+          moves={moves}
+          onSelect={select}
+          onEdit={() => openForm(selected)}
+        />
       </View>
-      <RowActions
-        rows={rows}
-        selected={selected}
-        moves={moves}
-        onSelect={select}
-        onEdit={() => openForm(selected)}
-      />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  plan: { flex: 1 },
+  fill: { flex: 1 },
+  // Still mounted, so that the plan keeps its zoom.
+  waiting: { display: 'none' },
   // Over the plan, so that a message never shifts it under the finger.
   notices: {
     position: 'absolute',

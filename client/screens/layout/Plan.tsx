@@ -11,20 +11,19 @@ import { rowRectangle } from '@shared/rules/layout';
 import { boundsOfRows } from '@shared/rules/rowBlock';
 import type { RackRow, RackRowFields, Site } from '@shared/schema/layout';
 
-import { CLOSEST_SCALE, zoomed, type Point, type Size } from './camera';
+import { buttonsEdge, CLOSEST_SCALE, zoomed, type Point, type Size } from './camera';
 import { DraggedRow } from './DraggedRow';
 import { bayAt } from './hitTest';
 import { ScaleBar, ZoomButtons } from './PlanControls';
 import type { PlanRow } from './planRows';
 import { PlanSheet } from './PlanSheet';
+import { useBrowserInput } from './useBrowserInput';
 import { useCamera } from './useCamera';
 import { usePlanGestures } from './usePlanGestures';
-import { useWheelZoom } from './useWheelZoom';
 
 /** A tap cannot mean one bay when bays are narrower than this, in points, so it zooms in. */
 const NARROWEST_TAPPED_BAY = 7;
 const TAP_ZOOM = 5;
-const LEAST_HEIGHT_FOR_BUTTONS = 260;
 
 interface Props {
   site: Site;
@@ -101,35 +100,43 @@ function MeasuredPlan(props: Props & { view: Size }): ReactElement {
     onTap: handleTap,
     onDrop,
   });
-  const wheelArea = useWheelZoom(controls);
+  const surface = useBrowserInput(controls);
   const following = useAnimatedStyle(() => {
     const { x, y, scale } = live.get();
     return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
   });
 
   return (
-    <View ref={wheelArea} style={styles.window}>
-      <GestureDetector gesture={gesture}>
-        <View
-          accessible
-          role="img"
-          aria-label={t('layout.plan')}
-          collapsable={false}
-          style={styles.window}
-        >
-          <Animated.View aria-hidden style={[styles.world, following]}>
-            <PlanSheet site={site} view={view} camera={drawn} rows={shown} selection={selection} />
-          </Animated.View>
-          {selection && <DraggedRow camera={drawn} row={selection} drag={drag} />}
-        </View>
-      </GestureDetector>
-      {view.height >= LEAST_HEIGHT_FOR_BUTTONS && (
+    <>
+      <View ref={surface} style={styles.window}>
+        <GestureDetector gesture={gesture}>
+          <View
+            accessible
+            role="img"
+            aria-label={t('layout.plan')}
+            collapsable={false}
+            style={styles.window}
+          >
+            <Animated.View aria-hidden style={[styles.world, following]}>
+              <PlanSheet
+                site={site}
+                view={view}
+                camera={drawn}
+                rows={shown}
+                selection={selection}
+              />
+            </Animated.View>
+            {selection && <DraggedRow camera={drawn} row={selection} drag={drag} />}
+          </View>
+        </GestureDetector>
+      </View>
+      {buttonsEdge(view) && (
         <>
           <ScaleBar scale={drawn.scale} />
           <ZoomButtons controls={controls} />
         </>
       )}
-    </View>
+    </>
   );
 }
 

@@ -7,7 +7,7 @@ import { Radius, Shadows, Spacing } from '@/constants/theme';
 import { useI18n } from '@/hooks/useI18n';
 import { useTheme } from '@/hooks/useTheme';
 
-import { zoomed } from './camera';
+import { buttonsEdge, zoomed } from './camera';
 import { gridStepM } from './PlanFloor';
 import type { CameraControls } from './useCamera';
 
@@ -26,7 +26,7 @@ export const ZoomButtons = memo(function ZoomButtons({
   const surface = { backgroundColor: colors.card, borderColor: colors.hairline };
 
   return (
-    <View style={[styles.buttons, height > width && styles.inRow, surface]}>
+    <View style={[styles.buttons, buttonsEdge(stage.view) === 'bottom' && styles.inRow, surface]}>
       <IconButton large icon="plus" label={t('layout.zoomIn')} onPress={() => zoom(ZOOM_STEP)} />
       <IconButton
         large

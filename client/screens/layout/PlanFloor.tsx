@@ -44,7 +44,7 @@ export function PlanFloor({ site, view, camera }: Props): ReactElement {
     <>
       <Rect testID="plan-floor" {...floor} fill={colors.card} />
       <Path d={grid.join('')} stroke={colors.hairline} strokeOpacity={0.55} />
-      <Rect {...floor} fill="none" stroke={colors.fieldBorder} strokeWidth={2} />
+      <Rect {...floor} fill="none" stroke={colors.none} strokeWidth={2} />
     </>
   );
 }

@@ -37,6 +37,7 @@ export const PlanSheet = memo(function PlanSheet({
   const { x, y, width, height } = sheetOf(view);
   const shapes = useMemo(() => bayShapes(rows, camera, sheetOf(view)), [rows, camera, view]);
   const labels = useMemo(() => rowLabels(rows, camera, view), [rows, camera, view]);
+  const pinned = labels.filter(({ isPinned }) => isPinned);
   const transform = [
     { scale: 1 / camera.scale },
     { translateX: x - camera.x },
@@ -50,7 +51,7 @@ export const PlanSheet = memo(function PlanSheet({
         <G fontFamily={Fonts.bold} fontSize={Typography.label.fontSize}>
           {[...shapes.tones].map(([tone, { boxes, marks, digits }]) => (
             <Fragment key={tone}>
-              <Path testID={`bays-${Tones[tone].fill}`} d={boxes} fill={colors[Tones[tone].fill]} />
+              <Path d={boxes} fill={colors[Tones[tone].fill]} />
               <Path d={marks} fill={colors[Tones[tone].onFill]} />
               {digits.text !== '' && (
                 <Text x={digits.x} y={digits.y} fill={colors[Tones[tone].onFill]}>
@@ -66,8 +67,8 @@ export const PlanSheet = memo(function PlanSheet({
             strokeWidth={camera.scale > 12 ? 2 : 1}
           />
           <Path
-            d={labels.map((box) => boxPath(box.x, box.y, box.width, box.height)).join('')}
-            fill={colors.card}
+            d={pinned.map((box) => boxPath(box.x, box.y, box.width, box.height)).join('')}
+            fill={colors.primary}
           />
           {labels.map((label, at) => (
             <Text
@@ -75,7 +76,7 @@ export const PlanSheet = memo(function PlanSheet({
               x={label.x + label.width / 2}
               y={label.y + label.height / 2 + 4}
               textAnchor="middle"
-              fill={colors.primaryText}
+              fill={label.isPinned ? colors.onPrimary : colors.primaryText}
             >
               {label.code}
             </Text>

@@ -25,10 +25,12 @@ export interface BayShapes {
   blockedOutlines: string;
 }
 
-/** A cross, a triangle or a dash, so that priority never rests on colour alone. */
+/** A cross, a triangle or a dot, so that priority never rests on colour alone. */
 export function priorityMark(priority: Priority, x: number, y: number, radius: number): string {
   const half = radius / 2;
-  if (priority === 'low') return boxPath(x - radius, y - half / 2, 2 * radius, half);
+  const dot = radius * 0.75;
+  const arc = (by: number): string => `a${dot} ${dot} 0 0 0 ${by} 0`;
+  if (priority === 'low') return `M${x - dot} ${y}${arc(2 * dot)}${arc(-2 * dot)}z`;
   if (priority === 'medium') return `M${x} ${y - radius}l${radius} ${2 * radius}h${-2 * radius}z`;
   const bar = (left: number, lean: number): string =>
     `M${left} ${y - radius}h${half}l${lean} ${2 * radius}h${-half}z`;

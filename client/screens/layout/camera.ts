@@ -29,6 +29,9 @@ export const CLOSEST_SCALE = 80;
 const CLOSEST_FIT = 52;
 /** Leaves room for row labels. */
 const FIT_MARGIN = 30;
+/** With the margin, enough to keep fitted racks from under the zoom buttons. */
+const BUTTONS_ROOM = 44;
+const LEAST_HEIGHT_FOR_BUTTONS = 220;
 /** How far the drawing reaches past each edge of the view, as a share of the view. */
 const OVERSCAN = 0.25;
 
@@ -58,21 +61,27 @@ export function sheetOf(view: Size): Rectangle {
   return { x: -x, y: -y, width: view.width + 2 * x, height: view.height + 2 * y };
 }
 
-function fitScale(view: Size, subject: Size): number {
+/** The zoom buttons take a short edge, and a small preview has none. */
+export function buttonsEdge({ width, height }: Size): 'right' | 'bottom' | null {
   'worklet';
-  const margin = Math.min(FIT_MARGIN, view.width / 10, view.height / 10);
-  return Math.min(
-    CLOSEST_FIT,
-    (view.width - 2 * margin) / subject.width,
-    (view.height - 2 * margin) / subject.height,
-  );
+  if (height < LEAST_HEIGHT_FOR_BUTTONS) return null;
+  return width > height ? 'right' : 'bottom';
 }
 
 export function fitCamera(view: Size, subject: Rectangle): Camera {
-  const scale = fitScale(view, subject);
+  'worklet';
+  const edge = buttonsEdge(view);
+  const margin = edge ? FIT_MARGIN : view.height / 12;
+  const width = view.width - (edge === 'right' ? BUTTONS_ROOM : 0);
+  const height = view.height - (edge === 'bottom' ? BUTTONS_ROOM : 0);
+  const scale = Math.min(
+    CLOSEST_FIT,
+    (width - 2 * margin) / subject.width,
+    (height - 2 * margin) / subject.height,
+  );
   return {
-    x: view.width / 2 - (subject.x + subject.width / 2) * scale,
-    y: view.height / 2 - (subject.y + subject.height / 2) * scale,
+    x: width / 2 - (subject.x + subject.width / 2) * scale,
+    y: height / 2 - (subject.y + subject.height / 2) * scale,
     scale,
   };
 }
@@ -93,7 +102,7 @@ export function panned({ view, site }: Stage, camera: Camera, dx: number, dy: nu
 /** What lies under `focus` stays there. */
 export function zoomed(stage: Stage, camera: Camera, factor: number, focus: Point): Camera {
   'worklet';
-  const farthest = fitScale(stage.view, stage.site) * 0.8;
+  const farthest = fitCamera(stage.view, { x: 0, y: 0, ...stage.site }).scale * 0.8;
   const scale = Math.min(CLOSEST_SCALE, Math.max(farthest, camera.scale * factor));
   const growth = scale / camera.scale - 1;
   const moved = { x: camera.x, y: camera.y, scale };

@@ -31,6 +31,7 @@ interface PlanGestures {
 export function usePlanGestures({ controls, movable, onTap, onDrop }: Options): PlanGestures {
   const drag = useSharedValue<Point | null>(null);
   const touchDown = useSharedValue<Point>({ x: 0, y: 0 });
+  const betweenFingers = useSharedValue<Point>({ x: 0, y: 0 });
   const hasPinched = useSharedValue(false);
 
   const gesture = useMemo(() => {
@@ -68,12 +69,17 @@ export function usePlanGestures({ controls, movable, onTap, onDrop }: Options): 
       });
 
     const pinch = Gesture.Pinch()
+      // The pinch's own focal point is measured from the window in a browser, not from the view.
+      .onTouchesMove(({ allTouches: [one, other] }) => {
+        if (one && other)
+          betweenFingers.set({ x: (one.x + other.x) / 2, y: (one.y + other.y) / 2 });
+      })
       .onStart(() => {
         hasPinched.set(true);
         drag.set(null);
       })
-      .onChange(({ scaleChange, focalX, focalY }) => {
-        live.set(zoomed(stage, live.get(), scaleChange, { x: focalX, y: focalY }));
+      .onChange(({ scaleChange }) => {
+        live.set(zoomed(stage, live.get(), scaleChange, betweenFingers.get()));
       })
       .onEnd(() => settle());
 

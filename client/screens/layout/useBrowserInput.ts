@@ -9,8 +9,11 @@ const WHEEL_RATE = 0.002;
 /** Browsers report a pinch on a trackpad as small wheel steps with Ctrl held. */
 const TRACKPAD_RATE = 0.01;
 
-/** Gives the ref for the view over which a mouse wheel zooms. */
-export function useWheelZoom({ stage, live, settle }: CameraControls): RefObject<View | null> {
+/** The click that follows a touch would otherwise land on the screen that the tap opened. */
+const preventClick = (event: TouchEvent): void => event.preventDefault();
+
+/** What only a browser needs, chiefly the mouse wheel. Gives the ref for the plan's view. */
+export function useBrowserInput({ stage, live, settle }: CameraControls): RefObject<View | null> {
   const ref = useRef<View>(null);
 
   useEffect(() => {
@@ -29,7 +32,9 @@ export function useWheelZoom({ stage, live, settle }: CameraControls): RefObject
     };
 
     element.addEventListener('wheel', handleWheel, { passive: false });
+    element.addEventListener('touchend', preventClick);
     return () => {
+      element.removeEventListener('touchend', preventClick);
       element.removeEventListener('wheel', handleWheel);
       clearTimeout(rest);
     };
