@@ -1,12 +1,14 @@
 import { addDays } from 'date-fns/addDays';
 import { addMinutes } from 'date-fns/addMinutes';
 import { getUnixTime } from 'date-fns/getUnixTime';
-import { and, eq, gt, lte, not } from 'drizzle-orm';
+import { and, eq, gt, lte, not, sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 
+import { memoByIdentity } from '@shared/rules/memo';
 import type { Organization, SignInReply, User } from '@shared/schema/accounts';
 
 import type { ServerContext } from '../context';
+import type { Database } from '../db/connection';
 import { organizations, sessions, users } from '../db/schema/accounts';
 import { ApiError } from '../lib/errors';
 import { readToken, signToken } from '../lib/tokens';
@@ -69,13 +71,19 @@ export async function deleteExpiredSessions({ db, now }: ServerContext): Promise
   await db.delete(sessions).where(lte(sessions.expiresAt, now()));
 }
 
-async function loadCaller({ db }: ServerContext, sessionId: string): Promise<Caller> {
-  const [found] = await db
+// Prepared, because it runs on every request and planning it costs more than running it.
+const callerQuery = memoByIdentity((db: Database) =>
+  db
     .select({ user: userColumns, organization: organizations })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
     .innerJoin(organizations, eq(organizations.id, users.orgId))
-    .where(and(eq(sessions.id, sessionId), not(users.disabled)));
+    .where(and(eq(sessions.id, sql.placeholder('sessionId')), not(users.disabled)))
+    .prepare('caller'),
+);
+
+async function loadCaller({ db }: ServerContext, sessionId: string): Promise<Caller> {
+  const [found] = await callerQuery(db).execute({ sessionId });
   if (!found) throw signInEnded();
 
   const updatedAt = found.organization.updatedAt.toISOString();
