@@ -232,6 +232,25 @@ test('typing stays when a sync changes the same finding’s priority, and both c
     .toMatchObject([{ priority: 'high', description: 'Bent near the middle' }]);
 });
 
+test('a repair drafted before the finding became High still needs review after a restart', async ({
+  org,
+  device,
+}) => {
+  const { site, findingId, tablet, page } = await startAtBay({ org, device }, { finding: {} });
+  await button(page, 'Repaired').tap();
+  await takePhotos(page, 1, 'Add repair photo');
+  await expect(button(page, 'Repair photo 1').locator('img')).toBeVisible();
+  await org.push(change('deficiency', findingId, { siteId: site.id, priority: 'high' }));
+
+  const reopened = await tablet.reopen(bayPath(site, 2));
+  await expect(findingRows(reopened)).toContainText('High');
+  await button(reopened, 'Continue').tap();
+  await button(reopened, 'Save').tap();
+  await expect
+    .poll(() => serverFindings(org, site))
+    .toMatchObject([{ status: 'repaired', needsReview: true }]);
+});
+
 test('a photo removed while its finding is still unsent lets the queue drain', async ({
   org,
   device,

@@ -227,6 +227,35 @@ test('a double tap on Save makes one record, and “Save and add another” star
   await expectPending(page, 2);
 });
 
+test('a camera that cannot start says so, and the text still saves', async ({ org, device }) => {
+  const { page } = await startAtBay({ org, device });
+  await page.evaluate(() => {
+    navigator.mediaDevices.getUserMedia = () =>
+      Promise.reject(new DOMException('In use by another app', 'NotReadableError'));
+  });
+  await fillFinding(page);
+  await button(page, 'Add photo').tap();
+
+  await expect(shown(page, 'The camera could not start')).toBeVisible();
+  await expect(button(page, 'Take photo')).toBeDisabled();
+  await button(page, 'Save').tap();
+  await expect(findingRows(page)).toHaveCount(1);
+});
+
+test('the browser’s Back closes the camera first, then the form', async ({ org, device }) => {
+  const { page } = await startAtBay({ org, device });
+  await fillFinding(page);
+  await takePhotos(page, 1);
+  await expect(button(page, 'Photo 1')).toBeVisible();
+
+  await page.goBack();
+  await expect(button(page, 'Add photo')).toBeVisible();
+  await expect(page).toHaveURL(/\/record/);
+  await page.goBack();
+  await expectBay(page, 'A-02');
+  await expect(shown(page, 'Unsaved draft')).toBeVisible();
+});
+
 for (const colorScheme of ['light', 'dark'] as const) {
   test(`recording and following up a finding is accessible in ${colorScheme}`, async ({
     org,

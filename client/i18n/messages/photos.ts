@@ -23,7 +23,10 @@ export const photos = defineMessages({
       retake: 'Retake',
       missing: 'The camera could not start',
       denied: 'Camera access needed for photos',
-      stillSaves: 'You can still save the text.',
+      without: {
+        finding: 'You can still save the text.',
+        repair: 'Without a photo, it cannot be marked Repaired.',
+      },
       settings: 'Open Settings',
       browserTitle: 'Allow the camera',
       browserSteps:
@@ -55,7 +58,10 @@ export const photos = defineMessages({
       retake: 'Reprendre',
       missing: 'L’appareil photo n’a pas pu démarrer',
       denied: 'L’accès à l’appareil photo est requis pour les photos',
-      stillSaves: 'Vous pouvez tout de même enregistrer le texte.',
+      without: {
+        finding: 'Vous pouvez tout de même enregistrer le texte.',
+        repair: 'Sans photo, elle ne peut pas être déclarée réparée.',
+      },
       settings: 'Ouvrir les réglages',
       browserTitle: 'Autoriser l’appareil photo',
       browserSteps:
@@ -87,7 +93,10 @@ export const photos = defineMessages({
       retake: 'Repetir',
       missing: 'No se pudo iniciar la cámara',
       denied: 'Se necesita acceso a la cámara para las fotos',
-      stillSaves: 'Puede guardar el texto de todos modos.',
+      without: {
+        finding: 'Puede guardar el texto de todos modos.',
+        repair: 'Sin foto no se puede dar por reparada.',
+      },
       settings: 'Abrir los ajustes',
       browserTitle: 'Permitir la cámara',
       browserSteps:

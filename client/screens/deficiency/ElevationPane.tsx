@@ -17,11 +17,19 @@ interface Props {
 }
 
 /** Memoized, since the drawing has hundreds of shapes and the form beside it changes at each key. */
-export const ElevationPane = memo(function ElevationPane({ title, componentType, componentPosition, ...elevation }: Props): ReactElement {
+export const ElevationPane = memo(function ElevationPane({
+  title,
+  componentType,
+  componentPosition,
+  ...elevation
+}: Props): ReactElement {
   return (
     <ScrollView contentContainerStyle={styles.pane}>
       <Card title={title}>
-        <BayElevation {...elevation} selected={componentType ? { componentType, componentPosition } : undefined} />
+        <BayElevation
+          {...elevation}
+          selected={componentType ? { componentType, componentPosition } : undefined}
+        />
       </Card>
     </ScrollView>
   );

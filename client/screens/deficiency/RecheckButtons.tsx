@@ -15,6 +15,11 @@ import type { Recheck } from '@shared/schema/deficiency';
 
 import { useOneTapAction } from './useOneTapAction';
 
+const RECHECKS = [
+  { recheck: 'still_there', variant: 'secondary', icon: 'repeat' },
+  { recheck: 'worse', variant: 'dangerSoft', icon: 'trending-up' },
+] as const;
+
 interface Props {
   finding: Finding;
   /** The assessment in which the re-check counts. */
@@ -41,24 +46,18 @@ export function RecheckButtons({ finding, inspectionId, onRechecked }: Props): R
   return (
     <View style={styles.block}>
       <View style={styles.buttons}>
-        <Button
-          compact
-          variant="secondary"
-          icon={hasIcons ? 'repeat' : undefined}
-          label={t('deficiency.recheck.still_there')}
-          disabled={isResting}
-          onPress={() => handleRecheck('still_there')}
-          style={styles.button}
-        />
-        <Button
-          compact
-          variant="dangerSoft"
-          icon={hasIcons ? 'trending-up' : undefined}
-          label={t('deficiency.recheck.worse')}
-          disabled={isResting}
-          onPress={() => handleRecheck('worse')}
-          style={styles.button}
-        />
+        {RECHECKS.map(({ recheck, variant, icon }) => (
+          <Button
+            compact
+            key={recheck}
+            variant={variant}
+            icon={hasIcons ? icon : undefined}
+            label={t(`deficiency.recheck.${recheck}`)}
+            disabled={isResting}
+            onPress={() => handleRecheck(recheck)}
+            style={styles.button}
+          />
+        ))}
         <Button
           compact
           variant="secondary"
@@ -85,5 +84,5 @@ export function RecheckButtons({ finding, inspectionId, onRechecked }: Props): R
 const styles = StyleSheet.create({
   block: { gap: Spacing.xs },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: Spacing.xs },
-  button: { flexGrow: 1, minHeight: Sizes.gloveTarget },
+  button: { flexGrow: 1, minHeight: Sizes.gloveTarget, paddingHorizontal: Spacing.xs },
 });

@@ -65,12 +65,14 @@ export function Camera({ kind, subject, saveButton, saveError, onClose }: Props)
             <EmptyState
               icon="camera-off"
               title={t('photos.camera.missing')}
-              message={t('photos.camera.stillSaves')}
+              message={t(`photos.camera.without.${kind}`)}
             />
           ) : (
             <CameraView
               ref={camera}
               facing="back"
+              // Otherwise iOS saves a shot sideways when a landscape tablet points at the floor.
+              responsiveOrientationWhenOrientationLocked
               enableTorch={isTorchOn}
               onCameraReady={handleCameraReady}
               onMountError={handleMountError}
@@ -149,7 +151,7 @@ const styles = StyleSheet.create({
   controls: { gap: Spacing.md, padding: Spacing.md },
   rail: { width: RAIL_WIDTH },
   shooting: { flexGrow: 1, alignItems: 'center', justifyContent: 'space-evenly', gap: Spacing.xs },
-  aid: { minHeight: Sizes.gloveTarget },
+  aid: { maxWidth: 160, minHeight: Sizes.gloveTarget },
   shutter: {
     width: SHUTTER_SIZE,
     height: SHUTTER_SIZE,

@@ -5,9 +5,10 @@ import { Dialog } from '@/components/Dialog';
 import { Notice } from '@/components/Notice';
 import { usePlatform } from '@/context/PlatformContext';
 import { useI18n } from '@/hooks/useI18n';
+import type { PhotoKind } from '@shared/schema/deficiency';
 
 /** A page cannot open the browser's settings, so there the link gives directions. */
-export function CameraDenied(): ReactElement {
+export function CameraDenied({ kind }: { kind: PhotoKind }): ReactElement {
   const { t } = useI18n();
   const { openSystemSettings } = usePlatform();
   const [explains, setExplains] = useState(false);
@@ -21,7 +22,7 @@ export function CameraDenied(): ReactElement {
         kind="warning"
         icon="camera-off"
         title={t('photos.camera.denied')}
-        message={t('photos.camera.stillSaves')}
+        message={t(`photos.camera.without.${kind}`)}
         action={{ label: t('photos.camera.settings'), onPress: handleSettings }}
       />
       <Dialog

@@ -1,4 +1,3 @@
-import { PermissionStatus, useCameraPermissions } from 'expo-camera';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -14,7 +13,6 @@ import { PHOTO_TILE_SIZE } from '@/screens/deficiency/PhotoThumbnail';
 import type { PhotoKind } from '@shared/schema/deficiency';
 import { PHOTOS_PER_KIND } from '@shared/schema/limits';
 
-import { CameraDenied } from './CameraDenied';
 import { PhotoTiles } from './PhotoTiles';
 import { useFormPhotos } from './useFormPhotos';
 
@@ -28,12 +26,6 @@ export function PhotoField({ kind, error, onCamera }: Props): ReactElement {
   const { t } = useI18n();
   const { chooseImageFiles } = usePlatform();
   const { count, roomFor, add } = useFormPhotos(kind);
-  const [permission, requestPermission] = useCameraPermissions();
-
-  const handleCamera = async (): Promise<void> => {
-    if (roomFor(1) === 0) return;
-    if (permission?.granted || (await requestPermission()).granted) onCamera(kind);
-  };
 
   const handleFiles = async (choose: () => Promise<string[]>): Promise<void> => {
     if (roomFor(1) === 0) return;
@@ -45,26 +37,23 @@ export function PhotoField({ kind, error, onCamera }: Props): ReactElement {
     <Text variant="label" color="textSecondary">{`${count} / ${PHOTOS_PER_KIND}`}</Text>
   );
   return (
-    <>
-      <Field label={t(`photos.heading.${kind}`)} accessory={counter} error={error}>
-        <View style={styles.tiles}>
-          <PhotoTiles kind={kind} />
+    <Field label={t(`photos.heading.${kind}`)} accessory={counter} error={error}>
+      <View style={styles.tiles}>
+        <PhotoTiles kind={kind} />
+        <SourceTile
+          icon="camera"
+          label={t(`photos.add.${kind}`)}
+          onPress={() => roomFor(1) > 0 && onCamera(kind)}
+        />
+        {chooseImageFiles && (
           <SourceTile
-            icon="camera"
-            label={t(`photos.add.${kind}`)}
-            onPress={() => void handleCamera()}
+            icon="upload"
+            label={t('photos.chooseFile')}
+            onPress={() => void handleFiles(chooseImageFiles)}
           />
-          {chooseImageFiles && (
-            <SourceTile
-              icon="upload"
-              label={t('photos.chooseFile')}
-              onPress={() => void handleFiles(chooseImageFiles)}
-            />
-          )}
-        </View>
-      </Field>
-      {permission?.status === PermissionStatus.DENIED && <CameraDenied />}
-    </>
+        )}
+      </View>
+    </Field>
   );
 }
 
