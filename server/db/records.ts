@@ -78,29 +78,32 @@ export async function readAllOfSite<E extends Entity>(
   return rows as RecordOf<E>[];
 }
 
-/** Reads from any number of tables in one statement, and so from one snapshot. */
-export async function readRecords<Extra extends keyof Bookkeeping = never>(
-  db: Queries,
-  selection: Selection,
-  ...extras: Extra[]
-): Promise<Records<Pick<Bookkeeping, Extra>>> {
+/** Select-list items that together give `Records`: a JSON array for each selected entity. */
+export function recordLists(selection: Selection, extras: (keyof Bookkeeping)[] = []): SQL {
   const lists = ENTITIES.flatMap((entity) => {
     const where = selection[entity];
     if (!where) return [];
     const found = selectRecords(entity, where, extras);
-    return sql`(select json_agg(found) from (${found}) found) as ${sql.identifier(entity)}`;
+    return sql`(select coalesce(json_agg(found), '[]') from (${found}) found) as ${sql.identifier(entity)}`;
   });
-  const [found] = lists.length
-    ? (await db.execute(sql`select ${sql.join(lists, sql`, `)}`)).rows
-    : [];
-  const records = Object.fromEntries(ENTITIES.map((entity) => [entity, found?.[entity] ?? []]));
-  return records as Records<Pick<Bookkeeping, Extra>>;
+  return sql.join(lists, sql`, `);
+}
+
+/** Reads from any number of tables in one round trip. */
+export async function readRecords<Extra extends keyof Bookkeeping = never>(
+  db: Queries,
+  selection: Selection,
+  ...extras: Extra[]
+): Promise<Partial<Records<Pick<Bookkeeping, Extra>>>> {
+  if (!Object.values(selection).some(Boolean)) return {};
+  const { rows } = await db.execute(sql`select ${recordLists(selection, extras)}`);
+  return rows[0]!;
 }
 
 /** Parents first. */
-export function asChanges<Extra>(records: Records<Extra>): (Change & { record: Extra })[] {
+export function asChanges<Extra>(records: Partial<Records<Extra>>): (Change & { record: Extra })[] {
   return ENTITIES.flatMap((entity) =>
-    records[entity].map((record) => ({ entity, record }) as Change & { record: Extra }),
+    (records[entity] ?? []).map((record) => ({ entity, record }) as Change & { record: Extra }),
   );
 }
 

@@ -6,11 +6,12 @@ import type { ServerContext } from '../context';
 import { callerOf, requireActiveSubscription } from '../lib/authenticate';
 import { parseInput } from '../lib/parseInput';
 import { listSites } from '../services/sites';
-import { readBundle } from '../services/sync/bundle';
+import { Downloads } from '../services/sync/downloads';
 
 const sitePathSchema = siteSchema.pick({ id: true });
 
 export function siteRoutes({ db }: ServerContext): Router {
+  const downloads = new Downloads(db);
   return Router()
     .use('/sites', requireActiveSubscription)
     .get('/sites', async (_request, response) => {
@@ -18,6 +19,9 @@ export function siteRoutes({ db }: ServerContext): Router {
     })
     .get('/sites/:id/bundle', async (request, response) => {
       const { id } = parseInput(sitePathSchema, request.params);
-      response.json(await readBundle(db, callerOf(response).user, id));
+      const parts = await downloads.jsonFor(callerOf(response).user, id);
+      response.type('json');
+      for (const part of parts) response.write(part);
+      response.end();
     });
 }

@@ -71,6 +71,16 @@ describe('the site list', () => {
 });
 
 describe('the bundle', () => {
+  it('holds what each device pushed before asking, also when many ask together', async () => {
+    const { inspector, siteId, bay } = await createWarehouse(server);
+    async function saveAndDownload() {
+      const finding = newDeficiency(siteId, bay(1));
+      await pushAll(inspector, [finding]);
+      expect(findFinding((await download(inspector, siteId)).data, finding.entityId)).toBeDefined();
+    }
+    await Promise.all(Array.from({ length: 20 }, saveAndDownload));
+  });
+
   it('holds all drafts and the latest three completed inspections', async () => {
     const { inspector, siteId, rowId, bay } = await createWarehouse(server);
     const empty = await download(inspector, siteId);

@@ -8,7 +8,7 @@ import { ApiError, errorCode } from '../../lib/errors';
 
 export type PhotoSize = 'full' | 'thumb';
 
-/** Where a file is written before it gets its name. */
+/** Holds uploads as they arrive, and each file before it gets its name. */
 const INCOMING = 'incoming';
 const ABANDONED_AFTER_MS = 60 * 60_000;
 const DISK_FULL = ['ENOSPC', 'EDQUOT'];
@@ -30,19 +30,29 @@ export async function storeOnce(
   const target = join(root, path);
   try {
     const exists = await stat(target).catch(ignoring('ENOENT'));
-    if (!exists) await publish(join(root, INCOMING, randomUUID()), target, await make());
+    if (!exists) await publish(root, target, await make());
     // Also when it existed: whoever wrote it may have stopped short of this.
     for (let entry = path; entry !== '.'; entry = dirname(entry)) {
       await flushFolder(join(root, dirname(entry)));
     }
   } catch (cause) {
-    if (!DISK_FULL.includes(errorCode(cause) ?? '')) throw cause;
-    throw new ApiError('photo_storage_full', 'The server has no room left for photos', { cause });
+    throw namingFullDisk(cause);
   }
 }
 
-async function publish(temporary: string, target: string, bytes: Buffer): Promise<void> {
-  await mkdir(dirname(temporary), { recursive: true });
+export function namingFullDisk(cause: unknown): unknown {
+  if (!DISK_FULL.includes(errorCode(cause) ?? '')) return cause;
+  return new ApiError('photo_storage_full', 'The server has no room left for photos', { cause });
+}
+
+export async function incomingFolder(root: string): Promise<string> {
+  const folder = join(root, INCOMING);
+  await mkdir(folder, { recursive: true });
+  return folder;
+}
+
+async function publish(root: string, target: string, bytes: Buffer): Promise<void> {
+  const temporary = join(await incomingFolder(root), randomUUID());
   await mkdir(dirname(target), { recursive: true });
   try {
     await writeFile(temporary, bytes, { flush: true });

@@ -41,7 +41,7 @@ export async function storePhoto(
 
   await inTransaction(db, async (transaction) => {
     const commit = await Commit.lock(transaction, site.orgId, [site.id]);
-    const [latest] = (await readRecords(transaction, { photo: eq(photos.id, id) })).photo;
+    const [latest] = (await readRecords(transaction, { photo: eq(photos.id, id) })).photo ?? [];
     if (!latest || latest.deleted) throw noSuchPhoto();
     if (latest.remoteKey) return;
     commit.add({

@@ -1,10 +1,6 @@
-import pLimit from 'p-limit';
-
-import { isPartyTo } from '@shared/rules/conflicts';
 import { rowKeyOf } from '@shared/rules/ids';
 import { archivedInspections } from '@shared/rules/inspections';
 import { packSite, unpackHead } from '@shared/rules/packing';
-import type { Actor } from '@shared/rules/permissions';
 import { absentSite, contentOf, type RowContent } from '@shared/rules/siteData';
 import { SiteDraft } from '@shared/rules/siteDraft';
 import type { PackedHead } from '@shared/schema/packed';
@@ -13,26 +9,19 @@ import type { Bundle } from '@shared/schema/sync';
 import { readCheckTables, readLocationTables } from '../../db/compactTables';
 import { inTransaction, type Database, type Queries } from '../../db/connection';
 import { readAllOfSite } from '../../db/records';
-import { ApiError } from '../../lib/errors';
-import { findSiteHead, requireReadable } from '../sites';
+import { findSiteHead } from '../sites';
 import { formatCursor } from './cursor';
-import { ONE_SNAPSHOT } from './pull';
 
-// A shift that downloads all at once must leave memory and connections for those who sync.
-const inTurn = pLimit(2);
+const ONE_SNAPSHOT = { isolationLevel: 'repeatable read', accessMode: 'read only' } as const;
 
-export function readBundle(db: Database, actor: Actor, siteId: string): Promise<Bundle> {
-  return inTurn(() =>
-    inTransaction(db, (snapshot) => packSnapshot(snapshot, actor, siteId), ONE_SNAPSHOT),
-  );
+/** With everyone's conflicts. The site must exist. */
+export function readBundle(db: Database, siteId: string): Promise<Bundle> {
+  return inTransaction(db, (snapshot) => packSnapshot(snapshot, siteId), ONE_SNAPSHOT);
 }
 
-async function packSnapshot(db: Queries, actor: Actor, siteId: string): Promise<Bundle> {
+async function packSnapshot(db: Queries, siteId: string): Promise<Bundle> {
   const latest = await findSiteHead(db, siteId);
-  if (!latest) throw new ApiError('not_found', 'There is no such site');
-  requireReadable(actor, latest);
-
-  const head = await readHead(db, actor, siteId);
+  const head = await readHead(db, siteId);
   const contents = await readBaysAndFindings(db, siteId);
   for (const { idInRow, table } of await readLocationTables(db, siteId)) {
     contents.set(rowKeyOf(idInRow), { ...contentOf({ contents }, idInRow), locations: table });
@@ -43,19 +32,18 @@ async function packSnapshot(db: Queries, actor: Actor, siteId: string): Promise<
     const checks = new Map(content.checks).set(inspectionId, table);
     contents.set(rowKeyOf(idInRow), { ...content, checks });
   }
-  return { cursor: formatCursor(latest), ...packSite({ ...unpackHead(head), contents }) };
+  return { cursor: formatCursor(latest!), ...packSite({ ...unpackHead(head), contents }) };
 }
 
-async function readHead(db: Queries, actor: Actor, siteId: string): Promise<PackedHead> {
+async function readHead(db: Queries, siteId: string): Promise<PackedHead> {
   const [site] = await readAllOfSite(db, 'site', siteId);
   const inspections = await readAllOfSite(db, 'inspection', siteId);
   const archived = new Set(archivedInspections(inspections));
-  const conflicts = await readAllOfSite(db, 'conflict', siteId);
   return {
     site: site!,
     rows: await readAllOfSite(db, 'rackRow', siteId),
     inspections: inspections.filter((inspection) => !archived.has(inspection)),
-    conflicts: conflicts.filter((conflict) => isPartyTo(conflict, actor.id)),
+    conflicts: await readAllOfSite(db, 'conflict', siteId),
   };
 }
 

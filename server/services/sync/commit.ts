@@ -81,11 +81,14 @@ export class Commit {
       if (created.length > 0) writes.push(insertRecords(entity, created));
       if (edited.length > 0) writes.push(replaceRecords(entity, edited));
     }
-    await this.transaction.execute(asOneStatement(writes));
-    if (counts.size > 0) await this.advanceSites(counts);
+    // One statement cannot write a site's row twice.
+    if (pending.some(({ entity }) => entity === 'site')) {
+      await this.transaction.execute(asOneStatement(writes.splice(0)));
+    }
+    await this.transaction.execute(asOneStatement([...writes, ...this.advanceSites(counts)]));
   }
 
-  private async advanceSites(counts: ReadonlyMap<string, number>): Promise<void> {
+  private advanceSites(counts: ReadonlyMap<string, number>): SQL[] {
     const commits = [...counts].map(([siteId, changeCount]) => {
       const { openCounts, lastInspectionAt } = this.summaryChanges.get(siteId) ?? {};
       return { id: randomUUID(), siteId, changeCount, ...openCounts, lastInspectionAt };
@@ -102,7 +105,6 @@ export class Commit {
         id uuid, "siteId" uuid, "changeCount" bigint,
         high integer, medium integer, low integer, "lastInspectionAt" timestamptz)
       where ${sites.id} = "siteId" and ${sites.id} = any(${uuids(counts.keys())})`;
-    const remember = insertRows(siteCommits, getTableColumns(siteCommits), commits);
-    await this.transaction.execute(asOneStatement([advance, remember]));
+    return [advance, insertRows(siteCommits, getTableColumns(siteCommits), commits)];
   }
 }

@@ -13,9 +13,11 @@ export interface Cursor {
   commitId: string;
 }
 
+export type LatestCommit = Pick<SiteHead, 'id' | 'changeCount' | 'commitId'>;
+
 const cursorParts = z.tuple([id, z.string().regex(/^\d{1,15}$/), id]);
 
-export function formatCursor(site: SiteHead, seen: number = site.changeCount): string {
+export function formatCursor(site: LatestCommit, seen: number = site.changeCount): string {
   return [site.id, seen, site.commitId].join('.');
 }
 

@@ -35,7 +35,7 @@ export async function loadSites(
 ): Promise<SiteData[]> {
   const drafts = new Map(siteIds.map((id) => [id, new SiteDraft(absentSite(id))]));
 
-  async function load(selection: Selection): Promise<Records> {
+  async function load(selection: Selection): Promise<Partial<Records>> {
     const records = await readRecords(db, selection, 'stamps');
     for (const { entity, record: stored } of asChanges(records)) {
       const { stamps, ...record } = stored;
@@ -56,18 +56,11 @@ export async function loadSites(
     photo: isAnyOf(photo.deficiencyId, needs.findings),
     history: isAnyOf(history.deficiencyId, needs.findings),
     conflict: isAnyOf(conflict.id, needs.conflicts),
+    ...withBaysAndRows([...needs.places]),
   });
 
-  const places = [...needs.places, ...named.deficiency.map(({ bayId }) => bayId)];
-  const bayIds = new Set(places.map((id) => bayIdOf(id, bayIndexOf(id))));
-  const around = await load({
-    rackRow: isAnyOf(rackRow.rowKey, new Set(places.map(rowKeyOf))),
-    bay: isAnyOf(bay.id, bayIds),
-    palletLocation: isAnyOf(
-      palletLocation.id,
-      places.filter((id) => !bayIds.has(id)),
-    ),
-  });
+  const baysOfFindings = (named.deficiency ?? []).map(({ bayId }) => bayId);
+  const around = await load(withBaysAndRows(baysOfFindings.filter((id) => !needs.places.has(id))));
 
   await load({
     bay: startsWithAny(bay.id, needs.branches),
@@ -76,7 +69,8 @@ export async function loadSites(
   });
 
   // A deleted row that a finding brings back needs a code that no other row has.
-  const restoring = around.rackRow.filter((row) => row.deleted).map((row) => row.siteId);
+  const rows = [...(named.rackRow ?? []), ...(around.rackRow ?? [])];
+  const restoring = rows.filter((row) => row.deleted).map((row) => row.siteId);
   await load({
     rackRow: isAnyOf(rackRow.siteId, [...needs.allRowsOfSites, ...restoring]),
     bayCheck: isAnyOf(bayCheck.inspectionId, needs.allChecksOfInspections),
@@ -84,6 +78,16 @@ export async function loadSites(
   });
 
   return [...drafts.values()].map((draft) => draft.data);
+}
+
+function withBaysAndRows(placeIds: readonly string[]): Selection {
+  const bayIds = new Set(placeIds.map((id) => bayIdOf(id, bayIndexOf(id))));
+  const locationIds = placeIds.filter((id) => !bayIds.has(id));
+  return {
+    rackRow: isAnyOf(rackRow.rowKey, new Set(placeIds.map(rowKeyOf))),
+    bay: isAnyOf(bay.id, bayIds),
+    palletLocation: isAnyOf(palletLocation.id, locationIds),
+  };
 }
 
 function startsWithAny(column: PgColumn, prefixes: ReadonlySet<string>): SQL | undefined {

@@ -1,64 +1,64 @@
-import { and, eq, gte, sql, type SQL } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 
 import { isPartyTo } from '@shared/rules/conflicts';
 import type { Actor } from '@shared/rules/permissions';
 import type { Entity } from '@shared/schema/records';
 import type { PullReply } from '@shared/schema/sync';
 
-import { inTransaction, type Database, type Queries } from '../../db/connection';
-import { asChanges, ENTITIES, readRecords, siteColumn, TABLES } from '../../db/records';
-import { siteCommits } from '../../db/schema/layout';
-import { findSiteHead, requireReadable, type SiteHead } from '../sites';
-import { cursorUnknown, formatCursor, parseCursor, type Cursor } from './cursor';
+import type { Queries } from '../../db/connection';
+import {
+  asChanges,
+  ENTITIES,
+  recordLists,
+  siteColumn,
+  TABLES,
+  type Records,
+} from '../../db/records';
+import { siteCommits, sites } from '../../db/schema/layout';
+import { findSiteHead, requireReadable } from '../sites';
+import { cursorUnknown, formatCursor, parseCursor, type Cursor, type LatestCommit } from './cursor';
 
 export const CHANGES_PER_PAGE = 2000;
-export const ONE_SNAPSHOT = { isolationLevel: 'repeatable read', accessMode: 'read only' } as const;
+
+type Page = Records & LatestCommit;
 
 /**
  * A record that changes between two pages comes again on a later one, so all pages together,
  * later over earlier, are the site as it was at the last page.
  */
-export async function pull(db: Database, actor: Actor, given: string): Promise<PullReply> {
+export async function pull(db: Queries, actor: Actor, given: string): Promise<PullReply> {
   const cursor = parseCursor(given);
-  if (formatCursor(await readableHead(db, actor, cursor)) === given) {
-    return { changes: [], cursor: given, hasMore: false };
-  }
-  return inTransaction(db, (snapshot) => readPage(snapshot, actor, cursor), ONE_SNAPSHOT);
-}
-
-async function readableHead(db: Queries, actor: Actor, { siteId }: Cursor): Promise<SiteHead> {
-  const head = await findSiteHead(db, siteId);
+  const head = await findSiteHead(db, cursor.siteId);
   if (!head) throw cursorUnknown();
   requireReadable(actor, head);
-  return head;
-}
+  if (formatCursor(head) === given) return { changes: [], cursor: given, hasMore: false };
 
-async function readPage(db: Queries, actor: Actor, cursor: Cursor): Promise<PullReply> {
-  const head = await readableHead(db, actor, cursor);
-  await requireKnown(db, cursor);
   const end = await endOfPage(db, cursor, head.changeCount);
-  const page = ENTITIES.map((entity) => [entity, changedUpTo(entity, cursor, end)]);
-  const records = await readRecords(db, Object.fromEntries(page));
-  records.conflict = records.conflict.filter((conflict) => isPartyTo(conflict, actor.id));
+  const page = await readPage(db, cursor, end);
+  if (!page) throw cursorUnknown();
+  page.conflict = page.conflict.filter((conflict) => isPartyTo(conflict, actor.id));
   return {
-    changes: asChanges(records),
-    cursor: formatCursor(head, end),
-    hasMore: end < head.changeCount,
+    changes: asChanges(page),
+    cursor: formatCursor(page, Math.min(end, page.changeCount)),
+    hasMore: end < page.changeCount,
   };
 }
 
-async function requireKnown(db: Queries, { siteId, seen, commitId }: Cursor): Promise<void> {
-  const isItsCommit = and(
-    eq(siteCommits.id, commitId),
-    eq(siteCommits.siteId, siteId),
-    gte(siteCommits.changeCount, seen),
-  );
-  if ((await db.$count(siteCommits, isItsCommit)) === 0) throw cursorUnknown();
+/** One statement, so that the records and the site's latest commit come from one snapshot. */
+async function readPage(db: Queries, cursor: Cursor, end: number): Promise<Page | undefined> {
+  const changed = ENTITIES.map((entity) => [entity, changedUpTo(entity, cursor, end)]);
+  const { rows } = await db.execute<Page>(sql`
+    select latest.id, latest.commit_id as "commitId", latest.change_count::float8 as "changeCount",
+      ${recordLists(Object.fromEntries(changed))}
+    from ${sites} latest join ${siteCommits} known on known.site_id = latest.id
+    where latest.id = ${cursor.siteId}
+      and known.id = ${cursor.commitId} and known.change_count >= ${cursor.seen}`);
+  return rows[0];
 }
 
 /** Numbers have gaps where a record changed again, so a full page has to be counted out. */
 async function endOfPage(db: Queries, cursor: Cursor, latest: number): Promise<number> {
-  if (latest - cursor.seen <= CHANGES_PER_PAGE) return latest;
+  if (latest - cursor.seen <= CHANGES_PER_PAGE) return cursor.seen + CHANGES_PER_PAGE;
   const numbers = ENTITIES.map(
     (entity) => sql`(
       select change_number from ${TABLES[entity]} where ${changedUpTo(entity, cursor, latest)}

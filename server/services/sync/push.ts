@@ -15,6 +15,7 @@ import { isAnyCheckOf } from './load';
 import { parseStep, type ValidOperation } from './steps';
 
 const MAX_ATTEMPTS = 5;
+const SMALL_BATCH = 20;
 
 export interface Push extends Sender {
   /** As they were sent. Each is checked alone, so that a bad one never fails the rest. */
@@ -38,8 +39,8 @@ export async function push(db: Database, request: Push): Promise<PushResult[]> {
 async function applyBatch(db: Queries, request: Push): Promise<PushResult[]> {
   const { operations, withRecords, ...sender } = request;
   const steps = operations.map(parseStep);
-  // At the default cost, PostgreSQL scans a whole table rather than look up a thousand keys.
-  await db.execute(sql`set local random_page_cost = 1`);
+  // At the default cost, PostgreSQL scans a whole table rather than look up hundreds of keys.
+  if (steps.length > SMALL_BATCH) await db.execute(sql`set local random_page_cost = 1`);
   const batch = await Batch.open(db, sender, steps);
   const results = steps.map((step) => batch.settle(step));
   await batch.write();
