@@ -4,6 +4,7 @@ import { locationIdOf } from '@shared/rules/ids';
 
 import { change } from '../support/intents';
 import { expect, expectAccessible, test, type TestSite } from './support';
+import { bayPath, button, expectPending, shown } from './support/recording';
 
 const rows = (page: Page) => page.getByTestId('location-row');
 const rowOf = (page: Page, code: string) => rows(page).filter({ hasText: code });
@@ -41,7 +42,7 @@ test('Check 5: set rated 1000 kg and declared 1050 kg on a location. It shows 10
   await expect(rowOf(page, 'A-01-2-1')).toContainText('105.0%');
   await expect(rowOf(page, 'A-01-2-1')).toContainText('Over capacity');
 
-  await expect(page.getByRole('button', { name: 'Sync center, nothing waiting' })).toBeVisible();
+  await expectPending(page, 0);
   const other = await openCapacity(await device(org.admin), site);
   await expect(rowOf(other, 'A-01-2-1')).toContainText('105.0%');
 });
@@ -167,6 +168,23 @@ test('scrolling reaches the last of a thousand locations while drawing only a fe
     await expect(rowOf(page, 'A-200-3-2')).toBeInViewport({ timeout: 1000 });
   }).toPass();
   expect(await rows(page).count()).toBeLessThan(100);
+});
+
+test('a manager edits a location from Bay detail', async ({ org, device }) => {
+  const site = await org.addSite({ rows: [{ ratedCapacityKg: 2000 }] });
+  const { page } = await device(await org.invite('manager'));
+  await page.goto(bayPath(site, 3));
+
+  await button(page, 'Edit capacity').click();
+  await dialog(page).getByRole('combobox').selectOption({ label: 'A-03-2-2' });
+  await dialog(page).getByLabel('Declared load').fill('1701');
+  await save(page);
+  await expect(dialog(page)).toBeHidden();
+  await expect(shown(page, '85.1%').first()).toBeVisible();
+
+  await openCapacity({ page }, site);
+  await page.getByRole('searchbox').fill('a3');
+  await expect(rowOf(page, '85.1%')).toContainText('A-03-2-2');
 });
 
 test('an inspector reads capacities but is offered no edit', async ({ org, device }) => {

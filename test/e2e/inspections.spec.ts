@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test';
 
 import { change, newCheck, newInspection } from '../support/intents';
-import { expect, expectAccessible, test, type TestSite } from './support';
+import { expect, expectAccessible, test, VIEWPORTS, type TestSite } from './support';
+import { button, fillFinding } from './support/recording';
 
 const bay = (page: Page, code: string) => page.getByTestId('bay-line').filter({ hasText: code });
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const passButton = (page: Page, code: string) =>
   bay(page, code).getByRole('button', { name: 'Checked – OK' });
 const summary = (page: Page) => page.getByTestId('assessment-summary');
@@ -63,6 +63,7 @@ test('"Rest of this row OK" leaves out a bay with an unresolved deficiency, and 
   await expect(summary(page)).toContainText(/3 OK.*1 to check/);
   await expect(button(page, 'Rest of this row OK')).toBeDisabled();
 
+  await page.setViewportSize(VIEWPORTS.portrait);
   await button(page, 'Undo').click();
   await expect(summary(page)).toContainText(/1 OK.*3 to check/);
   await button(page, 'Clear this check').click();
@@ -87,6 +88,32 @@ test('once every bay is passed or rechecked, Complete asks for no reason', async
   await button(page, 'Complete').click();
   await button(page, 'Complete assessment').click();
   await expect(summary(page)).toContainText(/Completed.*7 OK.*1 deficient/);
+});
+
+test('a deficiency recorded from a bay of the checklist belongs to the assessment', async ({
+  org,
+  device,
+}) => {
+  const site = await org.addSite();
+  const page = await startAssessment(await device(org.admin), site);
+
+  await button(bay(page, 'A-01'), 'Record deficiency').click();
+  await page.getByRole('combobox', { name: 'Component' }).selectOption('anchor');
+  await page.getByRole('checkbox', { name: 'Loose' }).click();
+  await page.getByRole('radio', { name: /^Low/ }).click();
+  await button(page, 'Save').click();
+  await expect(button(page, 'Rest of this row OK')).toBeVisible();
+  await expect(bay(page, 'A-01')).toContainText(/Deficient.*Anchor/);
+
+  await passButton(page, 'A-02').click();
+  await button(page, 'Open bay A-02').click();
+  await fillFinding(page, { part: 'Beam · Level 2, front' });
+  await button(page, 'Save').click();
+  await expect(button(page, 'Save')).toBeHidden();
+  await button(page, 'Back').click();
+  await expect(summary(page)).toContainText(/0 OK.*2 deficient/);
+  await button(page, 'Back').click();
+  await expect(page.getByTestId('inspection-card')).toContainText('2 deficiencies recorded');
 });
 
 test('a draft made offline survives a restart, and resumes at the first unfinished row', async ({

@@ -2,8 +2,8 @@ import type { Page } from '@playwright/test';
 
 import { uniqueEmail } from '../support/testServer';
 import { expect, expectAccessible, test } from './support';
+import { button } from './support/recording';
 
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const choose = (page: Page, name: string) => page.getByRole('radio', { name }).click();
 const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 const userRow = (page: Page, name: string) =>
