@@ -168,6 +168,9 @@ test('scrolling reaches the last of a thousand locations while drawing only a fe
     await expect(rowOf(page, 'A-200-3-2')).toBeInViewport({ timeout: 1000 });
   }).toPass();
   expect(await rows(page).count()).toBeLessThan(100);
+
+  await page.getByRole('searchbox').fill('a');
+  await expect(rowOf(page, 'A-01-1-1')).toBeInViewport();
 });
 
 test('a manager edits a location from Bay detail', async ({ org, device }) => {

@@ -50,9 +50,8 @@ export function CapacityScreen({ navigation }: SiteTabProps<'Capacity'>): ReactE
     <SiteScreen title={t('navigation.screen.Capacity')}>
       <CapacityFilters filter={filter} matches={matches} onChange={handleFilter} />
       {matches.count > 0 ? (
-        // A new filter starts again from the top, with one page.
         <LocationTable
-          key={JSON.stringify(applied)}
+          filter={applied}
           matches={matches}
           onEdit={canEdit ? setEdited : undefined}
         />

@@ -1,42 +1,50 @@
-import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState, type ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useLayoutEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Radius, Spacing } from '@/constants/theme';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { useTheme } from '@/hooks/useTheme';
 import type { LocationView } from '@shared/rules/capacity';
-import type { LocationMatches } from '@shared/rules/capacityTable';
+import type { CapacityFilter, ListedLocation, LocationMatches } from '@shared/rules/capacityTable';
 
 import { ColumnHeadings, LocationRow } from './LocationRow';
 
 // The list keeps a layout per item, so it is handed only as many as the user has scrolled to.
 const PAGE_SIZE = 500;
 const SCREENS_AHEAD = 8;
+const DRAW_DISTANCE = 150;
 
 interface Props {
+  /** A new filter starts again from the top, with one page. */
+  filter: CapacityFilter;
   matches: LocationMatches;
   onEdit?: (location: LocationView) => void;
 }
 
-export function LocationTable({ matches, onEdit }: Props): ReactElement {
+export function LocationTable({ filter, matches, onEdit }: Props): ReactElement {
   const { colors } = useTheme();
   const isPhone = useBreakpoint() === 'phone';
-  const [limit, setLimit] = useState(PAGE_SIZE);
+  const list = useRef<FlashListRef<ListedLocation>>(null);
+  const [paged, setPaged] = useState({ filter, limit: PAGE_SIZE });
+  const limit = paged.filter === filter ? paged.limit : PAGE_SIZE;
   const listed = useMemo(() => matches.first(limit), [matches, limit]);
+  useLayoutEffect(() => list.current?.scrollToTop(), [filter]);
   const surface = { backgroundColor: colors.card, borderColor: colors.hairline };
 
   return (
     <View style={[styles.table, !isPhone && styles.framed, surface]}>
       {!isPhone && <ColumnHeadings editable={!!onEdit} />}
       <FlashList
+        ref={list}
         testID="location-table"
         // Rows that cannot be edited take no focus, so the keyboard scrolls the list itself.
         tabIndex={onEdit ? undefined : 0}
         data={listed}
         keyExtractor={({ row, slot }) => row.id + slot}
         renderItem={({ item }) => <LocationRow {...item} stacked={isPhone} onPress={onEdit} />}
-        onEndReached={() => setLimit(listed.length + PAGE_SIZE)}
+        onEndReached={() => setPaged({ filter, limit: listed.length + PAGE_SIZE })}
+        drawDistance={DRAW_DISTANCE}
         onEndReachedThreshold={SCREENS_AHEAD}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"

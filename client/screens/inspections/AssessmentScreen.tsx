@@ -92,7 +92,7 @@ function Assessment({
       }
       right={
         <>
-          <Checklist key={openRow?.id} {...checklist} shows="bays" />
+          <Checklist {...checklist} shows="bays" />
           {rowActions && <View style={footer}>{rowActions}</View>}
         </>
       }

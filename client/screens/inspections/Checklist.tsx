@@ -1,5 +1,13 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Spacing } from '@/constants/theme';
@@ -12,6 +20,8 @@ import type { RackRow } from '@shared/schema/layout';
 
 import { BayLine } from './BayLine';
 import { RowHeading } from './RowHeading';
+
+const DRAW_DISTANCE = 120;
 
 /** A row's heading, or the index of a bay of the open row. */
 type Item = RackRow | number;
@@ -61,6 +71,10 @@ export function Checklist({
     wasPlaced.current = true;
   }, [openAt, isAccordion]);
 
+  useLayoutEffect(() => {
+    if (shows === 'bays') list.current?.scrollToTop();
+  }, [shows, openRow?.id]);
+
   const handleRowPress = useCallback(
     (row: RackRow, isOpen: boolean) => onOpenRow(isOpen && isAccordion ? null : row.id),
     [onOpenRow, isAccordion],
@@ -101,6 +115,7 @@ export function Checklist({
       keyExtractor={(item) => (typeof item === 'number' ? String(item) : item.id)}
       getItemType={(item) => typeof item}
       initialScrollIndex={firstOpenAt > 0 ? firstOpenAt : undefined}
+      drawDistance={DRAW_DISTANCE}
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={header}
       contentContainerStyle={styles.list}
