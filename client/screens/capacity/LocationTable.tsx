@@ -14,6 +14,8 @@ import { ColumnHeadings, LocationRow } from './LocationRow';
 const PAGE_SIZE = 500;
 const SCREENS_AHEAD = 8;
 const DRAW_DISTANCE = 150;
+// By default it measures two rows at a time, with a layout pass for each pair.
+const FIRST_DRAW = { initialDrawBatchSize: 10 };
 
 interface Props {
   /** A new filter starts again from the top, with one page. */
@@ -29,7 +31,7 @@ export function LocationTable({ filter, matches, onEdit }: Props): ReactElement 
   const [paged, setPaged] = useState({ filter, limit: PAGE_SIZE });
   const limit = paged.filter === filter ? paged.limit : PAGE_SIZE;
   const listed = useMemo(() => matches.first(limit), [matches, limit]);
-  useLayoutEffect(() => list.current?.scrollToTop(), [filter]);
+  useLayoutEffect(() => list.current?.scrollToTop({ animated: false }), [filter]);
   const surface = { backgroundColor: colors.card, borderColor: colors.hairline };
 
   return (
@@ -45,6 +47,7 @@ export function LocationTable({ filter, matches, onEdit }: Props): ReactElement 
         renderItem={({ item }) => <LocationRow {...item} stacked={isPhone} onPress={onEdit} />}
         onEndReached={() => setPaged({ filter, limit: listed.length + PAGE_SIZE })}
         drawDistance={DRAW_DISTANCE}
+        overrideProps={FIRST_DRAW}
         onEndReachedThreshold={SCREENS_AHEAD}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"

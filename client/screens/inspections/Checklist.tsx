@@ -72,7 +72,7 @@ export function Checklist({
   }, [openAt, isAccordion]);
 
   useLayoutEffect(() => {
-    if (shows === 'bays') list.current?.scrollToTop();
+    if (shows === 'bays') list.current?.scrollToTop({ animated: false });
   }, [shows, openRow?.id]);
 
   const handleRowPress = useCallback(
