@@ -4,7 +4,10 @@ import { deleteExpiredSessions } from './sessions';
 import { deleteOldSignInCodes } from './signInCodes';
 import { deleteExpiredSsoCodes } from './sso';
 
-/** Deletes expired codes and sessions. A failure is only logged: the next round makes up for it. */
+/**
+ * Deletes expired codes and sessions, and abandoned uploads. A failure is only logged: the next
+ * round makes up for it.
+ */
 export async function cleanUp(context: ServerContext): Promise<void> {
   try {
     await deleteOldSignInCodes(context);

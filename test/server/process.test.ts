@@ -9,6 +9,7 @@ import { openDatabase } from '../../server/db/connection';
 import { migrateDatabase } from '../../server/db/migrate';
 import { startCommand } from '../support/command';
 import { createTestDatabase } from '../support/database';
+import { siblingSettings } from '../support/serverProcess';
 import { apiClient, startTestServer, type TestServer } from '../support/testServer';
 
 let first: TestServer;
@@ -20,13 +21,8 @@ afterAll(() => first.stop());
 
 describe('the server process', () => {
   function startSecond(changes = {}) {
-    const { DATABASE_URL, PUBLIC_URL, TOKEN_SECRET, SMTP_URL, MAIL_FROM, PHOTO_DIR } =
-      first.context.settings;
-    const shared = { DATABASE_URL, PUBLIC_URL, TOKEN_SECRET, SMTP_URL, MAIL_FROM, PHOTO_DIR };
     return startCommand(['server/index.ts'], {
-      ...shared,
-      HOST: '127.0.0.1',
-      PORT: '0',
+      ...siblingSettings(first.context.settings),
       ...changes,
     });
   }

@@ -25,11 +25,16 @@ export async function launchServer(args: string[], env: NodeJS.ProcessEnv) {
   };
 }
 
-/** One more server on the database and photo folder of a test server. It takes the same tokens. */
+/** For one more server on the database and photo folder of a test server, taking the same tokens. */
+export function siblingSettings(settings: Settings) {
+  const { DATABASE_URL, PUBLIC_URL, TOKEN_SECRET, SMTP_URL, MAIL_FROM, PHOTO_DIR } = settings;
+  const shared = { DATABASE_URL, PUBLIC_URL, TOKEN_SECRET, SMTP_URL, MAIL_FROM, PHOTO_DIR };
+  return { ...shared, HOST: '127.0.0.1', PORT: '0' };
+}
+
 export function startServerProcess(
-  { DATABASE_URL, PUBLIC_URL, TOKEN_SECRET, SMTP_URL, MAIL_FROM, PHOTO_DIR }: Settings,
+  settings: Settings,
   args = ['--import', 'tsx', 'server/index.ts'],
 ) {
-  const shared = { DATABASE_URL, PUBLIC_URL, TOKEN_SECRET, SMTP_URL, MAIL_FROM, PHOTO_DIR };
-  return launchServer(args, { ...process.env, ...shared, HOST: '127.0.0.1', PORT: '0' });
+  return launchServer(args, { ...process.env, ...siblingSettings(settings) });
 }
