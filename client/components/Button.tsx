@@ -65,6 +65,7 @@ export function Button({
 
 const styles = StyleSheet.create({
   button: {
+    minWidth: Sizes.target,
     minHeight: Sizes.button,
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,3 +1,4 @@
+import { newSite } from '../support/intents';
 import { expect, expectAccessible, test } from './support';
 import { downloadSite, renameSite, siteCard } from './support/sites';
 
@@ -24,6 +25,21 @@ test('a manager sees totals across sites, with the worst site first', async ({ o
   await expect(page.getByRole('region', { name: 'across all sites' })).toHaveText(
     /1.High1.Medium2.Low/,
   );
+});
+
+test('two hundred sites render a screenful at a time, and search ignores accents', async ({
+  org,
+  device,
+}) => {
+  const depots = Array.from({ length: 199 }, (_, index) => newSite({ name: `Depot ${index}` }));
+  await org.push(...depots, newSite({ name: 'West Hall', city: 'Orléans' }));
+  const { page } = await device(org.admin);
+  await expect(page.getByText('200 warehouses')).toBeVisible();
+  await expect(siteCard(page, 'Depot 0')).toBeVisible();
+  expect(await page.getByRole('group').count()).toBeLessThan(50);
+
+  await page.getByRole('searchbox').pressSequentially(' ORLEANS');
+  await expect(page.getByRole('group')).toHaveText([/^West Hall/]);
 });
 
 test('an inspector sees only assigned sites and no admin actions', async ({ org, device }) => {

@@ -1,34 +1,45 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/Badge';
+import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
-import { Page } from '@/components/Page';
+import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
+import { Spacing } from '@/constants/theme';
 import { useAction } from '@/hooks/useAction';
 import { useI18n } from '@/hooks/useI18n';
 import { SignOutButton } from '@/screens/settings/SignOutButton';
 import { useAppSelector } from '@/store/hooks';
-import { selectIsOffline, selectPendingCount } from '@/store/selectors';
+import { selectIsOffline, selectPendingCount, selectUser } from '@/store/selectors';
 import { refreshSites } from '@/store/sites';
 
 export function InactiveScreen(): ReactElement {
   const { t } = useI18n();
   const { run, busy } = useAction();
   const [hasChecked, setHasChecked] = useState(false);
+  const user = useAppSelector(selectUser);
   const count = useAppSelector(selectPendingCount);
   const isOffline = useAppSelector(selectIsOffline);
   const handleCheck = (): void => void run(refreshSites(), () => setHasChecked(true));
 
   return (
-    <Page>
+    <Screen title="Rackwalk" subtitle={user?.email}>
       <EmptyState
         icon="lock"
         tone="medium"
         title={t('failures.subscription_inactive')}
         message={t('signIn.inactiveMessage')}
-        action={{ label: t('signIn.checkAgain'), icon: 'refresh-cw', busy, onPress: handleCheck }}
       >
-        <SignOutButton />
+        <View style={styles.buttons}>
+          <Button
+            icon="refresh-cw"
+            label={t('signIn.checkAgain')}
+            busy={busy}
+            onPress={handleCheck}
+          />
+          <SignOutButton />
+        </View>
         {count > 0 && (
           <Badge tone="medium" icon="upload-cloud" label={t('common.waitingToSync', { count })} />
         )}
@@ -38,6 +49,8 @@ export function InactiveScreen(): ReactElement {
           </Text>
         )}
       </EmptyState>
-    </Page>
+    </Screen>
   );
 }
+
+const styles = StyleSheet.create({ buttons: { gap: Spacing.sm } });
