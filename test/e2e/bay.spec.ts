@@ -1,4 +1,4 @@
-import { change, newInspection } from '../support/intents';
+import { change, newDeficiency, newInspection } from '../support/intents';
 import { expect, expectAccessible, test } from './support';
 
 const ROWS = [{ ratedCapacityKg: 1000 }, {}];
@@ -67,6 +67,21 @@ test('a closed deficiency has no marker, and is one tap away', async ({ org, dev
   await button(page, 'Show 1 closed deficiency').click();
   await expect(page.getByTestId('finding-row')).toContainText('Dismissed');
   await expect(page.getByTestId('marker-medium')).toBeHidden();
+});
+
+test('a bay with many deficiencies lists the worst first, and the rest on request', async ({
+  org,
+  device,
+}) => {
+  const { site, page } = await signIn({ org, device });
+  const priorities = ['high', ...Array(11).fill('low')];
+  await org.push(
+    ...priorities.map((priority) => newDeficiency(site.id, site.bayId('A', 1), { priority })),
+  );
+  await page.goto(bayPath(site, 'A', 1));
+  await expect(page.getByTestId('finding-row').first()).toContainText('High');
+  await button(page, 'Show more (2 left)').click();
+  await expect(page.getByTestId('finding-row')).toHaveCount(12);
 });
 
 test('a walk crosses into the next row, and keeps its assessment', async ({ org, device }) => {

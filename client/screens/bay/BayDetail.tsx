@@ -22,7 +22,8 @@ import { ComponentList } from './ComponentList';
 import type { RackPart } from './elevationGeometry';
 import { WalkBar } from './WalkBar';
 
-const MOST_LEVELS_ABOVE_FINDINGS = 10;
+/** A taller drawing runs off the screen with its markers, so open findings go above it. */
+const MOST_LEVELS_IN_SIGHT = { phone: 5, tablet: 12, wide: Infinity };
 
 interface Props {
   view: BayView;
@@ -39,8 +40,8 @@ export function BayDetail({ view, inspectionId, onWalk, onRecord }: Props): Reac
   const bay = { siteId: view.row.siteId, bayId: view.id };
 
   const drawingPane = useRef<ScrollView>(null);
-  const drawingFillsScreen = breakpoint === 'phone' || view.levelCount > MOST_LEVELS_ABOVE_FINDINGS;
-  const findingsLead = breakpoint !== 'wide' && drawingFillsScreen && view.unresolved.length > 0;
+  const findingsLead =
+    view.levelCount > MOST_LEVELS_IN_SIGHT[breakpoint] && view.unresolved.length > 0;
 
   const findings = <BayFindings view={view} inspectionId={inspectionId} />;
   const drawing = (

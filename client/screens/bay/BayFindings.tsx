@@ -14,6 +14,8 @@ import type { BayView } from '@/store/bays';
 import type { RootNavigation } from '@/types/routes';
 import type { Finding } from '@shared/rules/siteData';
 
+const PAGE = 10;
+
 interface Props {
   view: BayView;
   inspectionId: string | undefined;
@@ -26,13 +28,15 @@ export function BayFindings({
   const { t } = useI18n();
   const navigation = useNavigation<RootNavigation>();
   const [showsClosed, setShowsClosed] = useState(false);
+  const [limit, setLimit] = useState(PAGE);
+  const listed = showsClosed ? [...unresolved, ...closed] : unresolved;
   const handleOpen = ({ siteId, id }: Finding): void =>
     navigation.navigate('Deficiency', { siteId, deficiencyId: id });
 
   return (
     <Card title={t('bay.findings.title')}>
       {unresolved.length === 0 && <Text color="textSecondary">{t('bay.findings.none')}</Text>}
-      {unresolved.map((finding) => (
+      {listed.slice(0, limit).map((finding) => (
         <View key={finding.id} style={styles.finding}>
           <Text variant="detailStrong" color="textSecondary">
             {partText(t, finding)}
@@ -41,7 +45,14 @@ export function BayFindings({
           <RecheckButtons finding={finding} inspectionId={inspectionId} />
         </View>
       ))}
-      {closed.length > 0 && (
+      {listed.length > limit && (
+        <Button
+          variant="secondary"
+          label={t('bay.findings.showMore', { left: listed.length - limit })}
+          onPress={() => setLimit(limit + PAGE)}
+        />
+      )}
+      {closed.length > 0 && unresolved.length <= limit && (
         <Button
           compact
           variant="ghost"
@@ -52,13 +63,12 @@ export function BayFindings({
               : t('bay.findings.showClosed', { count: closed.length })
           }
           aria-expanded={showsClosed}
-          onPress={() => setShowsClosed(!showsClosed)}
+          onPress={() => {
+            setShowsClosed(!showsClosed);
+            setLimit(unresolved.length + PAGE);
+          }}
         />
       )}
-      {showsClosed &&
-        closed.map((finding) => (
-          <FindingRow key={finding.id} finding={finding} rowCode={row.code} onPress={handleOpen} />
-        ))}
     </Card>
   );
 }

@@ -16,10 +16,9 @@ type Key = Priority | 'none' | 'blocked';
 function countBays(rows: readonly PlanRow[]): Record<Key, number> {
   const counts = { high: 0, medium: 0, low: 0, none: 0, blocked: 0 };
   for (const { row, worst, blockedBy } of rows) {
-    for (let bay = 1; bay <= row.bayCount; bay += 1) {
-      counts[worst?.get(bay) ?? 'none'] += 1;
-      if (blockedBy?.has(bay)) counts.blocked += 1;
-    }
+    counts.none += row.bayCount - (worst?.size ?? 0);
+    worst?.forEach((priority) => (counts[priority] += 1));
+    blockedBy?.forEach((_, bay) => (counts.blocked += bay >= 1 && bay <= row.bayCount ? 1 : 0));
   }
   return counts;
 }

@@ -71,7 +71,7 @@ function MeasuredPlan(props: Props & { view: Size }): ReactElement {
   const height = Math.max(site.depthM, racks ? racks.y + racks.height : 0);
   const stage = useMemo(() => ({ view, site: { width, height } }), [view, width, height]);
   const subject = (frame === 'racks' && racks) || { x: 0, y: 0, width, height };
-  const { drawn, controls } = useCamera(stage, subject);
+  const { drawn, isMoving, controls } = useCamera(stage, subject);
   const { live, glideTo } = controls;
 
   const handleTap = useCallback(
@@ -122,6 +122,7 @@ function MeasuredPlan(props: Props & { view: Size }): ReactElement {
                 site={site}
                 view={view}
                 camera={drawn}
+                isMoving={isMoving}
                 rows={shown}
                 selection={selection}
               />
@@ -132,7 +133,7 @@ function MeasuredPlan(props: Props & { view: Size }): ReactElement {
       </View>
       {buttonsEdge(view) && (
         <>
-          <ScaleBar scale={drawn.scale} />
+          {!isMoving && <ScaleBar scale={drawn.scale} />}
           <ZoomButtons controls={controls} />
         </>
       )}

@@ -10,13 +10,17 @@ import type { Site } from '@shared/schema/layout';
 import { bayShapes, boxPath } from './bayShapes';
 import { sheetOf, toScreen, type Camera, type Size } from './camera';
 import { PlanFloor } from './PlanFloor';
-import type { PlanRow } from './planRows';
+import { placeRows, type PlanRow } from './planRows';
 import { grown, rowLabels } from './rowLabels';
+
+/** With more rows than this on the sheet, marks and labels wait until the camera rests. */
+const MOST_DETAILED_IN_MOTION = 50;
 
 interface Props {
   site: Site;
   view: Size;
   camera: Camera;
+  isMoving: boolean;
   rows: readonly PlanRow[];
   /** In metres. */
   selection: Rectangle | undefined;
@@ -30,14 +34,21 @@ export const PlanSheet = memo(function PlanSheet({
   site,
   view,
   camera,
+  isMoving,
   rows,
   selection,
 }: Props): ReactElement {
   const { colors } = useTheme();
   const { x, y, width, height } = sheetOf(view);
-  const shapes = useMemo(() => bayShapes(rows, camera, sheetOf(view)), [rows, camera, view]);
-  const labels = useMemo(() => rowLabels(rows, camera, view), [rows, camera, view]);
-  const pinned = labels.filter(({ isPinned }) => isPinned);
+  const { shapes, labels } = useMemo(() => {
+    const placed = placeRows(rows, camera, view);
+    const hasDetail = !isMoving || placed.length <= MOST_DETAILED_IN_MOTION;
+    return {
+      shapes: bayShapes(placed, sheetOf(view), hasDetail),
+      labels: hasDetail ? rowLabels(placed) : [],
+    };
+  }, [rows, camera, view, isMoving]);
+  const plates = labels.filter(({ isOnRacks }) => isOnRacks);
   const transform = [
     { scale: 1 / camera.scale },
     { translateX: x - camera.x },
@@ -67,7 +78,7 @@ export const PlanSheet = memo(function PlanSheet({
             strokeWidth={camera.scale > 12 ? 2 : 1}
           />
           <Path
-            d={pinned.map((box) => boxPath(box.x, box.y, box.width, box.height)).join('')}
+            d={plates.map((box) => boxPath(box.x, box.y, box.width, box.height)).join('')}
             fill={colors.primary}
           />
           {labels.map((label, at) => (
@@ -76,7 +87,7 @@ export const PlanSheet = memo(function PlanSheet({
               x={label.x + label.width / 2}
               y={label.y + label.height / 2 + 4}
               textAnchor="middle"
-              fill={label.isPinned ? colors.onPrimary : colors.primaryText}
+              fill={label.isOnRacks ? colors.onPrimary : colors.primaryText}
             >
               {label.code}
             </Text>

@@ -1,10 +1,8 @@
 import { Typography, type Tone } from '@/constants/theme';
-import { rowRectangle, type Rectangle } from '@shared/rules/layout';
-import { overlap } from '@shared/rules/rowBlock';
+import type { Rectangle } from '@shared/rules/layout';
 import type { Priority } from '@shared/schema/deficiency';
 
-import { toScreen, type Camera } from './camera';
-import type { PlanRow } from './planRows';
+import type { PlacedRow } from './planRows';
 
 // The least room, in points, that each kind of detail needs.
 const GAPS_FROM = 6;
@@ -50,8 +48,8 @@ function addNumber({ digits }: ToneShapes, bay: number, x: number, y: number): v
   }
 }
 
-function addRow(shapes: BayShapes, entry: PlanRow, box: Rectangle, sheet: Rectangle): void {
-  const { row, worst, blockedBy, proposed } = entry;
+function addRow(shapes: BayShapes, entry: PlacedRow, sheet: Rectangle, hasDetail: boolean): void {
+  const { row, box, worst, blockedBy, proposed } = entry;
   const isLevel = row.rotationDeg === 0;
   const [along, across, length, breadth] = isLevel
     ? (['x', 'y', 'width', 'height'] as const)
@@ -61,7 +59,7 @@ function addRow(shapes: BayShapes, entry: PlanRow, box: Rectangle, sheet: Rectan
   const side = Math.round(box[across]);
   const thickness = Math.max(1, Math.floor(box[breadth]));
   const gap = pitch < GAPS_FROM ? 0 : Math.min(3, Math.ceil(pitch / 40));
-  const hasMarks = gap > 0 && thickness >= MARKS_FROM;
+  const hasMarks = hasDetail && gap > 0 && thickness >= MARKS_FROM;
   const hasNumbers = thickness >= NUMBERS_FROM.thickness && pitch >= NUMBERS_FROM.pitch;
   const radius = Math.min(6, Math.round(Math.min(thickness, pitch - gap) * 0.7) / 2);
   const first = Math.max(1, Math.ceil((sheet[along] - box[along]) / pitch));
@@ -96,13 +94,10 @@ function addRow(shapes: BayShapes, entry: PlanRow, box: Rectangle, sheet: Rectan
 }
 
 /** The bays that fall on the sheet, in screen points, with as much detail as their size allows. */
-export function bayShapes(rows: readonly PlanRow[], camera: Camera, sheet: Rectangle): BayShapes {
+export function bayShapes(rows: PlacedRow[], sheet: Rectangle, hasDetail: boolean): BayShapes {
   const order: Tone[] = ['neutral', 'low', 'medium', 'high', 'primary'];
   const blank = (): ToneShapes => ({ boxes: '', marks: '', digits: { text: '', x: [], y: [] } });
   const shapes = { tones: new Map(order.map((tone) => [tone, blank()])), blockedOutlines: '' };
-  for (const entry of rows) {
-    const box = toScreen(camera, rowRectangle(entry.row));
-    if (overlap(box, sheet)) addRow(shapes, entry, box, sheet);
-  }
+  for (const entry of rows) addRow(shapes, entry, sheet, hasDetail);
   return shapes;
 }

@@ -125,3 +125,20 @@ export function hasOutgrown({ view, site }: Stage, drawn: Camera, live: Camera):
     sheet.y + sheet.height < Math.min(view.height, live.y + site.height * live.scale)
   );
 }
+
+/** Where a moving camera is heading. A sheet drawn for there lasts about twice as long. */
+export function anticipated({ width, height }: Size, drawn: Camera, live: Camera): Camera {
+  'worklet';
+  if (live.scale < drawn.scale) {
+    return { x: (live.x + width / 2) / 2, y: (live.y + height / 2) / 2, scale: live.scale / 2 };
+  }
+  const lead = (moved: number, room: number): number => {
+    const most = live.scale === drawn.scale ? room * OVERSCAN * 0.8 : 0;
+    return Math.min(most, Math.max(-most, moved));
+  };
+  return {
+    x: live.x + lead(live.x - drawn.x, width),
+    y: live.y + lead(live.y - drawn.y, height),
+    scale: live.scale,
+  };
+}

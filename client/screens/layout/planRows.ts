@@ -1,9 +1,12 @@
 import { rowSafety, type RowSafety } from '@shared/rules/blocking';
 import { matchesKind, type KindFilter } from '@shared/rules/findingFilter';
-import { standingRows } from '@shared/rules/layout';
+import { rowRectangle, standingRows, type Rectangle } from '@shared/rules/layout';
 import { memoByIdentity } from '@shared/rules/memo';
+import { overlap } from '@shared/rules/rowBlock';
 import { contentOf, type RowContent, type SiteData } from '@shared/rules/siteData';
 import type { RackRow, RackRowFields } from '@shared/schema/layout';
+
+import { sheetOf, toScreen, type Camera, type Size } from './camera';
 
 /** A row and how to colour it. One that is only proposed has a single tone instead of findings. */
 export interface PlanRow<Row = RackRowFields> extends Partial<Omit<RowSafety, 'openCounts'>> {
@@ -24,5 +27,19 @@ export function planRows(data: SiteData, filter: KindFilter | undefined): PlanRo
     const { findings } = contentOf(data, row.id);
     const shown = filter ? findingsOfKind(filter)(findings) : findings;
     return { row, worst: rowSafety(shown).worst, blockedBy: rowSafety(findings).blockedBy };
+  });
+}
+
+export interface PlacedRow extends PlanRow {
+  /** On screen, in points. */
+  box: Rectangle;
+}
+
+/** The rows that fall on the sheet. */
+export function placeRows(rows: readonly PlanRow[], camera: Camera, view: Size): PlacedRow[] {
+  const sheet = sheetOf(view);
+  return rows.flatMap((entry) => {
+    const box = toScreen(camera, rowRectangle(entry.row));
+    return overlap(box, sheet) ? [{ ...entry, box }] : [];
   });
 }

@@ -1,10 +1,9 @@
 import { Typography } from '@/constants/theme';
-import { rowRectangle, type Rectangle } from '@shared/rules/layout';
+import type { Rectangle } from '@shared/rules/layout';
 import { overlap } from '@shared/rules/rowBlock';
 import type { RackRowFields } from '@shared/schema/layout';
 
-import { sheetOf, toScreen, type Camera, type Size } from './camera';
-import type { PlanRow } from './planRows';
+import type { PlacedRow } from './planRows';
 
 const LINE = Typography.label.fontSize - 1;
 const LETTER_WIDTH = Typography.label.fontSize * 0.72;
@@ -15,8 +14,8 @@ const LANDMARK_SPACING = 28;
 
 export interface RowLabel extends Rectangle {
   code: string;
-  /** Held at the edge of the view, on top of its row, whose start is out of sight. */
-  isPinned: boolean;
+  /** As when its row starts out of sight, and it is held at the edge of the view. */
+  isOnRacks?: boolean;
 }
 
 export function grown({ x, y, width, height }: Rectangle, by: number): Rectangle {
@@ -36,7 +35,6 @@ function labelOf({ code, rotationDeg }: RackRowFields, box: Rectangle): RowLabel
     y: Math.round(isLevel ? box.y + (thickness - height) / 2 : along),
     width,
     height,
-    isPinned: start < size,
   };
 }
 
@@ -53,22 +51,23 @@ function parted(first: RowLabel, second: RowLabel, isLevel: boolean): RowLabel[]
 }
 
 /** A label stands before its row's first bay, and is left out where there is no room. */
-export function rowLabels(rows: readonly PlanRow[], camera: Camera, view: Size): RowLabel[] {
-  const sheet = sheetOf(view);
+export function rowLabels(rows: PlacedRow[]): RowLabel[] {
   let labels: RowLabel[] = [];
   const unmoved = new Set<RowLabel>();
 
-  for (const { row } of rows) {
-    const box = toScreen(camera, rowRectangle(row));
-    if (!overlap(box, sheet)) continue;
+  for (const { row, box } of rows) {
+    const thickness = row.rotationDeg === 0 ? box.height : box.width;
     const label = labelOf(row, box);
-    const isCrowded = row.depthM * camera.scale < CROWDED_BELOW;
+    const isCrowded = thickness < CROWDED_BELOW;
     const room = grown(label, isCrowded ? LANDMARK_SPACING : 0);
     const neighbour = labels.find((other) => overlap(other, room));
+    if (isCrowded && neighbour) continue;
+    label.isOnRacks = rows.some((other) => overlap(other.box, label));
+    if (isCrowded && label.isOnRacks) continue;
     if (!neighbour) {
       labels.push(label);
       unmoved.add(label);
-    } else if (!isCrowded && unmoved.has(neighbour)) {
+    } else if (unmoved.has(neighbour)) {
       const pair = parted(neighbour, label, row.rotationDeg === 0);
       const others = labels.filter((other) => other !== neighbour);
       const isClear = (moved: RowLabel): boolean => !others.some((other) => overlap(other, moved));

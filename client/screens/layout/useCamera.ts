@@ -10,7 +10,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import type { Rectangle } from '@shared/rules/layout';
 
-import { fitCamera, hasOutgrown, type Camera, type Stage } from './camera';
+import { anticipated, fitCamera, hasOutgrown, type Camera, type Stage } from './camera';
 
 const GLIDE_MS = 260;
 
@@ -29,12 +29,12 @@ export interface CameraControls {
 export function useCamera(
   stage: Stage,
   { x, y, width, height }: Rectangle,
-): { drawn: Camera; controls: CameraControls } {
+): { drawn: Camera; isMoving: boolean; controls: CameraControls } {
   const fitted = useMemo(
     () => fitCamera(stage.view, { x, y, width, height }),
     [stage, x, y, width, height],
   );
-  const [chosen, setChosen] = useState<Camera | null>(null);
+  const [chosen, setChosen] = useState<{ camera: Camera; isMoving: boolean } | null>(null);
   const live = useSharedValue(fitted);
   const ordered = useSharedValue(fitted);
 
@@ -47,10 +47,9 @@ export function useCamera(
   const controls = useMemo((): CameraControls => {
     const settle = (): void => {
       'worklet';
-      // A copy, since an animation goes on changing its own object.
-      const camera = { ...live.get() };
+      const camera = live.get();
       ordered.set(camera);
-      scheduleOnRN(setChosen, camera);
+      scheduleOnRN(setChosen, { camera, isMoving: false });
     };
     const glideTo = (camera: Camera): void => {
       'worklet';
@@ -60,11 +59,15 @@ export function useCamera(
     return { stage, live, settle, glideTo, fit: () => setChosen(null) };
   }, [stage, live, ordered]);
 
-  const { settle } = controls;
   useAnimatedReaction(
-    () => hasOutgrown(stage, ordered.get(), live.get()),
-    (isOutgrown) => isOutgrown && settle(),
+    () => live.get(),
+    (now) => {
+      if (!hasOutgrown(stage, ordered.get(), now)) return;
+      const camera = anticipated(stage.view, ordered.get(), now);
+      ordered.set(camera);
+      scheduleOnRN(setChosen, { camera, isMoving: true });
+    },
   );
 
-  return { drawn: chosen ?? fitted, controls };
+  return { drawn: chosen?.camera ?? fitted, isMoving: !!chosen?.isMoving, controls };
 }

@@ -91,7 +91,7 @@ export function usePlanGestures({ controls, movable, onTap, onDrop }: Options): 
       });
 
     return Gesture.Race(Gesture.Simultaneous(pan, pinch), tap);
-  }, [controls, movable, onTap, onDrop, drag, touchDown, hasPinched]);
+  }, [controls, movable, onTap, onDrop, drag, touchDown, betweenFingers, hasPinched]);
 
   return { gesture, drag };
 }
