@@ -212,20 +212,18 @@ test('the viewer zooms finding and repair photos side by side, and says which ha
   expect(await after.boundingBox()).toMatchObject({ y: whole.y, width: whole.width });
 
   const scaleOf = async (picture) => (await picture.boundingBox()).width / whole.width;
-  await swipe(
-    page,
-    [
-      { x: 250, y: 400 },
-      { x: 60, y: 400 },
-    ],
-    [
-      { x: 330, y: 400 },
-      { x: 520, y: 400 },
-    ],
-  );
-  await expect.poll(() => scaleOf(before)).toBeGreaterThan(2);
-  await button(viewer, 'Zoom in').last().tap();
-  await expect.poll(() => scaleOf(after)).toBeCloseTo(2);
+  const between = { x: 880, y: 400 };
+  const finger = (offset) => ({ ...between, x: between.x + offset });
+  const shareUnderFingers = async () => {
+    const { x, width } = await after.boundingBox();
+    return (between.x - x) / width;
+  };
+  const pinched = await shareUnderFingers();
+  await swipe(page, [finger(-40), finger(-230)], [finger(40), finger(230)]);
+  await expect.poll(() => scaleOf(after)).toBeGreaterThan(2);
+  expect(await shareUnderFingers()).toBeCloseTo(pinched, 1);
+  await button(viewer, 'Zoom in').first().tap();
+  await expect.poll(() => scaleOf(before)).toBeCloseTo(2);
 
   await button(viewer, 'Next photo').first().tap();
   await expect(viewer).toContainText('Photo not received yet');

@@ -17,6 +17,7 @@ interface PhotoZoom {
 /** Pinch, drag and double tap for a picture that fills its frame and cannot leave it. */
 export function usePhotoZoom(): PhotoZoom {
   const centre = useSharedValue({ x: 0, y: 0 });
+  const focus = useSharedValue({ x: 0, y: 0 });
   const view = useSharedValue(WHOLE);
 
   const place = (scale: number, x: number, y: number): void => {
@@ -36,9 +37,12 @@ export function usePhotoZoom(): PhotoZoom {
   };
 
   const gesture = Gesture.Simultaneous(
-    Gesture.Pinch().onChange(({ scaleChange, focalX, focalY }) =>
-      zoomAt(scaleChange, focalX, focalY),
-    ),
+    Gesture.Pinch()
+      // A browser gives the pinch's focal point in the window's coordinates, not the pane's.
+      .onTouchesMove(({ allTouches: [one, other] }) => {
+        if (one && other) focus.set({ x: (one.x + other.x) / 2, y: (one.y + other.y) / 2 });
+      })
+      .onChange(({ scaleChange }) => zoomAt(scaleChange, focus.get().x, focus.get().y)),
     Gesture.Pan()
       .averageTouches(true)
       .onChange(({ changeX, changeY }) => {

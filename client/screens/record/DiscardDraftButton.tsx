@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
-import { ConfirmDialog } from '@/components/ConfirmDialog';
+import { DiscardDialog } from '@/components/DiscardDialog';
 import { IconButton } from '@/components/IconButton';
 import { useAction } from '@/hooks/useAction';
 import { useI18n } from '@/hooks/useI18n';
@@ -19,16 +19,11 @@ export function DiscardDraftButton({ form }: { form: FindingForm }): ReactElemen
         label={t('record.draft.discard')}
         onPress={() => setAsking(true)}
       />
-      <ConfirmDialog
-        destructive
+      <DiscardDialog
         visible={isAsking && form.phase !== 'finished'}
-        title={t('common.discardTitle')}
-        message={t('common.discardMessage')}
-        confirmLabel={t('common.discard')}
-        cancelLabel={t('common.keepEditing')}
         busy={busy}
         error={error}
-        onConfirm={() => void run(discardForm(form))}
+        onDiscard={() => void run(discardForm(form))}
         onClose={() => setAsking(false)}
       />
     </>
