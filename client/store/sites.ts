@@ -10,10 +10,6 @@ import { changedFields, type Command } from './command';
 import type { RootState } from './rootReducer';
 import { selectIsOffline } from './selectors';
 
-/** A full sync: the account, the site list and every copy. */
-export const refreshSites = (): Command => async (_dispatch, _getState, engine) =>
-  engine.workspace.refresh();
-
 /** Whether opening the site would download it onto a nearly full device. */
 export const needsStorageWarning =
   (siteId: string): Command<boolean> =>

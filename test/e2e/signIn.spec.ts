@@ -26,6 +26,8 @@ test('Check 10: an inactive subscription shows the block message and opens no si
   await page.goto(`/app/sites/${site.id}/dashboard`);
   await expect(page.getByText(BLOCKED)).toBeVisible();
   await expect(page.getByText(site.name)).toHaveCount(0);
+  await page.getByRole('button', { name: 'Check again' }).click();
+  await expect(page.getByText('Nothing has changed yet')).toBeVisible();
 
   await org.setSubscription('active');
   await page.reload();

@@ -9,19 +9,22 @@ import { Text } from '@/components/Text';
 import { Spacing } from '@/constants/theme';
 import { useAction } from '@/hooks/useAction';
 import { useI18n } from '@/hooks/useI18n';
+import { describeProblem } from '@/i18n/describeProblem';
 import { SignOutButton } from '@/screens/settings/SignOutButton';
 import { useAppSelector } from '@/store/hooks';
-import { selectIsOffline, selectPendingCount, selectUser } from '@/store/selectors';
-import { refreshSites } from '@/store/sites';
+import { selectPendingCount, selectUser } from '@/store/selectors';
+import { refreshNow } from '@/store/syncCenter';
 
 export function InactiveScreen(): ReactElement {
   const { t } = useI18n();
   const { run, busy } = useAction();
-  const [hasChecked, setHasChecked] = useState(false);
+  const [outcome, setOutcome] = useState<string | null>(null);
   const user = useAppSelector(selectUser);
   const count = useAppSelector(selectPendingCount);
-  const isOffline = useAppSelector(selectIsOffline);
-  const handleCheck = (): void => void run(refreshSites(), () => setHasChecked(true));
+  const handleCheck = (): void =>
+    void run(refreshNow(), (problem) =>
+      setOutcome(problem ? describeProblem(t, problem) : t('signIn.stillInactive')),
+    );
 
   return (
     <Screen title="Rackwalk" subtitle={user?.email}>
@@ -43,9 +46,9 @@ export function InactiveScreen(): ReactElement {
         {count > 0 && (
           <Badge tone="medium" icon="upload-cloud" label={t('common.waitingToSync', { count })} />
         )}
-        {hasChecked && !busy && (
+        {outcome !== null && !busy && (
           <Text role="status" variant="detail" color="textSecondary">
-            {t(isOffline ? 'failures.unreachable' : 'signIn.stillInactive')}
+            {outcome}
           </Text>
         )}
       </EmptyState>

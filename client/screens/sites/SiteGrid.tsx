@@ -13,7 +13,7 @@ import { useNow } from '@/hooks/useNow';
 import { UpdateNotice } from '@/screens/browser/UpdateNotice';
 import { useAppSelector } from '@/store/hooks';
 import { selectCan } from '@/store/selectors';
-import { refreshSites } from '@/store/sites';
+import { refreshNow } from '@/store/syncCenter';
 import type { SiteEntry } from '@/types/engine';
 import { foldText } from '@shared/rules/text';
 
@@ -73,7 +73,7 @@ export function SiteGrid({ sites, onNewSite }: Props): ReactElement {
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       refreshing={refresh.busy}
-      onRefresh={() => refresh.run(refreshSites())}
+      onRefresh={() => refresh.run(refreshNow())}
       contentContainerStyle={styles.content}
     />
   );

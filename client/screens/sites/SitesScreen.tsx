@@ -12,7 +12,8 @@ import { SyncButton } from '@/navigation/SyncButton';
 import { UpdateNotice } from '@/screens/browser/UpdateNotice';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectCan, selectUser } from '@/store/selectors';
-import { refreshSites, selectSitesWorstFirst } from '@/store/sites';
+import { selectSitesWorstFirst } from '@/store/sites';
+import { refreshNow } from '@/store/syncCenter';
 import type { RootScreenProps } from '@/types/routes';
 
 import { SiteGrid } from './SiteGrid';
@@ -63,7 +64,7 @@ function Sites({ onNewSite }: { onNewSite?: () => void }): ReactElement {
   const problem = useAppSelector(({ engine: { sync } }) =>
     sync.isRunning ? undefined : sync.retry?.problem,
   );
-  const handleRefresh = (): void => void dispatch(refreshSites());
+  const handleRefresh = (): void => void dispatch(refreshNow());
 
   if (!sites) {
     if (hasNetwork && !problem) return <LoadingState />;
