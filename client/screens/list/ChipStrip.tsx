@@ -19,5 +19,5 @@ export function ChipStrip({ children }: { children: ReactNode }): ReactElement {
 
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, flexShrink: 0 },
-  chips: { alignItems: 'center', gap: Spacing.lg, paddingHorizontal: Spacing.md },
+  chips: { alignItems: 'center', gap: Spacing.sm, paddingHorizontal: Spacing.md },
 });

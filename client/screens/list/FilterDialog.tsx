@@ -15,7 +15,7 @@ import { FacetChips } from './FacetChips';
 import { RowChips } from './RowChips';
 import type { Listing } from './useListing';
 
-const SECTIONS = ['sort', 'priorities', 'statuses', 'flags', 'components', 'rows'] as const;
+const SECTIONS = ['sort', 'priorities', 'components', 'statuses', 'flags', 'rows'] as const;
 type Section = (typeof SECTIONS)[number];
 export type FilterTopic = Section | 'all';
 
