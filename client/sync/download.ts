@@ -59,7 +59,8 @@ export async function recoverSite(
       const moment = { savedAt: adapters.clock.now(), newId: () => adapters.newId() };
       // An earlier try may have queued its share and then failed to store the download.
       const resent = new Set(storage.queue.entries.filter((e) => e.resent).map(signatureOf));
-      const unsent = lostWork({ held, restored, role: replica.user.role, photoIds })
+      const queued = storage.queue.entries.map(({ operation }) => operation);
+      const unsent = lostWork({ held, restored, user: replica.user, queued, photoIds })
         .map((intent): Unsent => {
           const operation = wordOperation(siteId, intent, moment);
           const onlyThumbnail = carriesFile({ operation }) && !originals.has(intent.entityId);
