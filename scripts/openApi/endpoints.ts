@@ -101,14 +101,14 @@ export const ENDPOINTS: Record<string, Endpoint> = {
     body: accounts.invitationSchema,
     status: 201,
     reply: accounts.userReplySchema,
-    errors: [...ADMIN_ERRORS, 'email_taken', 'mail_unavailable'],
+    errors: [...ADMIN_ERRORS, 'site_unknown', 'email_taken', 'mail_unavailable'],
   },
   'PATCH /users/{id}': {
     summary: 'Change or disable a user',
     path: byId,
     body: accounts.userEditSchema,
     reply: accounts.userReplySchema,
-    errors: [...ADMIN_ERRORS, 'not_found', 'email_taken', 'last_admin'],
+    errors: [...ADMIN_ERRORS, 'site_unknown', 'not_found', 'email_taken', 'last_admin'],
   },
   'GET /sites': {
     summary: "List the caller's sites with their counts",

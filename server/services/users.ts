@@ -82,7 +82,7 @@ export async function requireOwnSites(
   const found = await db.$count(sites, and(eq(sites.orgId, orgId), inArray(sites.id, siteIds)));
   if (found < siteIds.length) {
     throw new ApiError(
-      'invalid_request',
+      'site_unknown',
       'The server does not know one of these sites. If it is new, sync first.',
     );
   }

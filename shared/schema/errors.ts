@@ -6,6 +6,7 @@ export const ERROR_STATUS = {
   code_wrong: 400,
   code_expired: 400,
   sso_failed: 400,
+  site_unknown: 400,
   unauthorized: 401,
   forbidden: 403,
   site_forbidden: 403,
