@@ -36,10 +36,15 @@ export class HeldBack {
   add(operation: Operation): void {
     const { entity, entityId } = operation;
     const cause = this.causeOf(operation) ?? operation;
-    const keys = fieldKeys(operation);
-    if (isCreation(operation)) keys.push(entityId);
-    if (isCreation(operation) && entity === 'rackRow') keys.push(rowKeyOf(entityId));
-    for (const key of keys) this.causes.set(key, cause);
+    this.addEdit(operation, cause);
+    if (!isCreation(operation)) return;
+    this.causes.set(entityId, cause);
+    if (entity === 'rackRow') this.causes.set(rowKeyOf(entityId), cause);
+  }
+
+  /** For an operation whose record is known to exist, so that its children need not wait. */
+  addEdit(operation: Operation, cause: Operation = operation): void {
+    for (const key of fieldKeys(operation)) this.causes.set(key, cause);
   }
 
   holds(operation: Operation): boolean {

@@ -35,7 +35,7 @@ export const operationSchema = z.object({
   entity: z.object(payloadSchemas).keyof(),
   entityId: id,
   op: z.enum(['upsert', 'delete']),
-  payload: z.record(z.string(), z.unknown()).default({}),
+  payload: z.preprocess((given) => given ?? {}, z.record(z.string(), z.unknown())).default({}),
   baseVersion: version,
 });
 export type Operation = z.infer<typeof operationSchema>;

@@ -126,8 +126,8 @@ it.each([1, 2, 3, 4, 5, 6])(
         const { result, refusal } = heldBack.holds(operation)
           ? { refusal: { code: 'held_back' } }
           : applyOperation(draft, operation, { ...context, deviceId });
-        if (refusal) heldBack.add(operation);
-        else applied.push(operation);
+        if (!refusal) applied.push(operation);
+        else if (refusal.code !== 'invalid') heldBack.add(operation);
         return refusal?.code ?? result;
       });
       whole = draft.data;

@@ -73,7 +73,7 @@ export class Batch {
   settle(step: Step): PushResult {
     const verdict = this.replayed(step) ?? this.apply(step);
     if (!(verdict instanceof Refusal)) return { id: step.sentId, result: verdict };
-    if (step.operation) this.heldBack.add(step.operation);
+    this.holdBehind(step, verdict);
     return { id: step.sentId, result: 'rejected', code: verdict.code, reason: verdict.message };
   }
 
@@ -89,6 +89,13 @@ export class Batch {
       this.commit.summaryChanges.set(id, summaryChange(before, draft.data));
     }
     await this.commit.write(insertRows(operations, getTableColumns(operations), this.newReceipts));
+  }
+
+  private holdBehind({ valid, hasRecord }: Step, { code }: Refusal): void {
+    // A malformed operation can never go through, so what follows has nothing to wait for.
+    if (!valid || code === 'invalid') return;
+    if (hasRecord && code !== 'id_taken') this.heldBack.addEdit(valid);
+    else this.heldBack.add(valid);
   }
 
   private replayed({ operation }: Step): Receipt['result'] | Refusal | undefined {

@@ -62,7 +62,7 @@ function findHome(operation: ValidOperation, homes: Map<string, Home>): Partial<
     return { refusal: new Refusal('id_taken') };
   }
   Object.assign(operation.payload, home.parentIds);
-  return { siteId: home.siteId };
+  return { siteId: home.siteId, hasRecord: true };
 }
 
 function parentIdsOf({ entity, payload }: ValidOperation): Home['parentIds'] {

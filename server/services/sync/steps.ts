@@ -20,6 +20,8 @@ export interface Step {
   operation?: Operation;
   valid?: ValidOperation;
   siteId?: string;
+  /** Whether its record exists by the time that its turn comes. */
+  hasRecord?: boolean;
   refusal?: Refusal;
 }
 
@@ -31,7 +33,9 @@ export function parseStep(sent: unknown): Step {
     step.operation = parseOrRefuse(operationSchema, sent);
     const schema: z.ZodType = payloadSchemas[step.operation.entity];
     const payload = parseOrRefuse(schema, step.operation.payload);
-    step.operation = step.valid = { ...step.operation, payload } as ValidOperation;
+    // Deletes are soft, so a record that is sent with the flag asks for one too.
+    const op = step.operation.payload.deleted === true ? 'delete' : step.operation.op;
+    step.operation = step.valid = { ...step.operation, op, payload } as ValidOperation;
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
     step.refusal = error;

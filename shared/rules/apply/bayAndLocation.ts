@@ -2,6 +2,7 @@ import type { Payload } from '../../schema/operations';
 import { bayRating } from '../capacity';
 import { bayIdOf, bayIndexOf, placeOf } from '../ids';
 import { hasPlace, type RowShape } from '../layout';
+import { isUnresolved } from '../lifecycle';
 import { Refusal } from '../refusals';
 import { contentOf } from '../siteData';
 import { sideOf, type Edit } from './edit';
@@ -21,6 +22,21 @@ export function upsertBay(edit: Edit, fields: Payload<'bay'>): void {
   }
   const rerated = ratedCapacityKg === undefined ? undefined : index;
   reshape(edit, shape, { row, bays: new Map(bays).set(index, bay) }, rerated);
+}
+
+/** Bays are numbered without gaps, so this shortens the row by one. */
+export function deleteBay(edit: Edit): void {
+  edit.require('editLayout');
+  const { row } = standingShape(edit, 'bay');
+  const { entityId } = edit.operation;
+  const findings = [...contentOf(edit.data, entityId).findings.values()];
+  if (findings.some((finding) => finding.bayId === entityId && isUnresolved(finding))) {
+    throw new Refusal('has_unresolved');
+  }
+  if (row.bayCount === 1 || bayIndexOf(entityId) !== row.bayCount) {
+    throw new Refusal('invalid', "Only the last of a row's several bays can be deleted");
+  }
+  edit.overwrite('rackRow', row, { bayCount: row.bayCount - 1 });
 }
 
 export function upsertLocation(edit: Edit, fields: Payload<'palletLocation'>): void {

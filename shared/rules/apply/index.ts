@@ -11,7 +11,7 @@ import { canSeeSite } from '../permissions';
 import { Refusal } from '../refusals';
 import { isAbsent } from '../siteData';
 import type { SiteDraft } from '../siteDraft';
-import { upsertBay, upsertLocation } from './bayAndLocation';
+import { deleteBay, upsertBay, upsertLocation } from './bayAndLocation';
 import { clearCheck, upsertCheck } from './bayCheck';
 import { clearConflict } from './conflict';
 import { upsertDeficiency } from './deficiency';
@@ -28,7 +28,7 @@ type Rule<E extends WritableEntity> = (edit: Edit, payload: Payload<E>) => void;
 const RULES: { [E in WritableEntity]: Partial<Record<Operation['op'], Rule<E>>> } = {
   site: { upsert: upsertSite, delete: deleteSite },
   rackRow: { upsert: upsertRow, delete: deleteRow },
-  bay: { upsert: upsertBay },
+  bay: { upsert: upsertBay, delete: deleteBay },
   palletLocation: { upsert: upsertLocation },
   inspection: { upsert: upsertInspection },
   bayCheck: { upsert: upsertCheck, delete: clearCheck },
