@@ -84,7 +84,8 @@ export class QueueStore {
       entries: [...saves].map(([key, entries]) => jsonEntry(key, entries)),
       onStored: () => {
         for (const [key, entries] of saves) this.saves.set(key, entries);
-        this.entries = resentFirst(this.entries.concat(added));
+        const entries = this.entries.concat(added);
+        this.entries = added.some(({ resent }) => resent) ? resentFirst(entries) : entries;
         this.nextOrder += added.length;
       },
     };

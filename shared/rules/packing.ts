@@ -7,64 +7,91 @@ import {
   type Photo,
 } from '../schema/deficiency';
 import { baySchema, type Bay } from '../schema/layout';
-import type { Columns, PackedHead, PackedRow, PackedSite } from '../schema/packed';
+import type { CheckTable, PackedHead, PackedRow, PackedSite, PackedTable } from '../schema/packed';
+import { packTable, unpackTable, type Table } from './columns';
 import { rowKeyOf } from './ids';
 import type { Finding, RowContent, SiteData } from './siteData';
 
-function toColumns(schema: { shape: object }, records: readonly object[]): Columns {
-  const columns: Columns = {};
-  if (records.length === 0) return columns;
+function tableOf(schema: { shape: object }, records: readonly object[]): Table {
+  const table: Table = {};
+  if (records.length === 0) return table;
   for (const field of Object.keys(schema.shape)) {
-    if (field !== 'siteId') columns[field] = records.map((record) => Reflect.get(record, field));
+    if (field !== 'siteId') table[field] = records.map((record) => Reflect.get(record, field));
   }
-  return columns;
+  return table;
 }
 
-function fromColumns<Item>(columns: Columns, siteId: string): Item[] {
-  const fields = Object.entries(columns);
+function unpackRecords<Item>(packed: PackedTable, common: Partial<Item>): Item[] {
+  const table = unpackTable(packed);
   // Copies of one blank share a shape, which keeps later reads of them fast.
-  const blank = { ...columns, siteId };
-  return (columns.id ?? []).map((_, at) => {
-    const record: Record<string, unknown> = { ...blank };
-    for (const [field, cells] of fields) record[field] = cells[at];
-    return record as Item;
-  });
+  const blank = Object.assign({ ...packed.columns }, common);
+  const records: Record<string, unknown>[] = [];
+  while (records.length < packed.count) records.push({ ...blank });
+  for (const field of Object.keys(table)) {
+    const cells = table[field]!;
+    for (let at = 0; at < cells.length; at += 1) records[at]![field] = cells[at];
+  }
+  return records as Item[];
 }
 
-export function packRow(content: RowContent): PackedRow {
-  const findings = [...content.findings.values()];
-  const photos = findings.flatMap((finding) => finding.photos);
-  const history = findings.flatMap((finding) => finding.history);
+export function packRow({ bays, locations, checks, findings: byId }: RowContent): PackedRow {
+  const findings = [...byId.values()];
+  const packDetails = (schema: { shape: object }, kind: 'photos' | 'history'): PackedTable => {
+    const table = tableOf(
+      schema,
+      findings.flatMap((finding): readonly object[] => finding[kind]),
+    );
+    table.deficiencyId = findings.flatMap((finding, at) => finding[kind].map(() => at));
+    return packTable(table);
+  };
+  const distances = locations.slots.map((slot, at, slots) => slot - (slots[at - 1] ?? 0));
   return {
-    bays: toColumns(baySchema, [...content.bays.values()]),
-    locations: content.locations,
-    checks: Object.fromEntries(content.checks),
-    deficiencies: toColumns(deficiencySchema, findings),
-    photos: toColumns(photoSchema, photos),
-    history: toColumns(historyEntrySchema, history),
+    bays: packTable(tableOf(baySchema, [...bays.values()])),
+    locations: packTable({ ...locations, slots: distances }),
+    checks: Object.fromEntries([...checks].map(([id, table]) => [id, packTable(table)])),
+    deficiencies: packTable(tableOf(deficiencySchema, findings)),
+    photos: packDetails(photoSchema, 'photos'),
+    history: packDetails(historyEntrySchema, 'history'),
   };
 }
 
 type GrowingFinding = Finding & { photos: Photo[]; history: HistoryEntry[] };
 
-export function unpackRow(packed: PackedRow, siteId: string): RowContent {
-  const findings = new Map<string, GrowingFinding>();
-  for (const finding of fromColumns<GrowingFinding>(packed.deficiencies, siteId)) {
+function unpackFindings(packed: PackedRow, siteId: string): RowContent['findings'] {
+  const findings = unpackRecords<GrowingFinding>(packed.deficiencies, {
+    siteId,
+    photos: [],
+    history: [],
+  });
+  const byId = new Map<string, Finding>();
+  for (const finding of findings) {
     finding.photos = [];
     finding.history = [];
-    findings.set(finding.id, finding);
+    byId.set(finding.id, finding);
   }
-  for (const photo of fromColumns<Photo>(packed.photos, siteId)) {
-    findings.get(photo.deficiencyId)?.photos.push(photo);
+  function link(detail: Photo | HistoryEntry): GrowingFinding {
+    const finding = findings[Number(detail.deficiencyId)]!;
+    detail.deficiencyId = finding.id;
+    return finding;
   }
-  for (const entry of fromColumns<HistoryEntry>(packed.history, siteId)) {
-    findings.get(entry.deficiencyId)?.history.push(entry);
+  for (const photo of unpackRecords<Photo>(packed.photos, { siteId }))
+    link(photo).photos.push(photo);
+  for (const entry of unpackRecords<HistoryEntry>(packed.history, { siteId })) {
+    link(entry).history.push(entry);
   }
+  return byId;
+}
+
+export function unpackRow(packed: PackedRow, siteId: string): RowContent {
+  const locations = unpackTable<RowContent['locations']>(packed.locations);
+  let slot = 0;
+  locations.slots = locations.slots.map((distance) => (slot += distance));
+  const checks = Object.entries(packed.checks);
   return {
-    bays: new Map(fromColumns<Bay>(packed.bays, siteId).map((bay) => [bay.index, bay])),
-    locations: packed.locations,
-    checks: new Map(Object.entries(packed.checks)),
-    findings,
+    bays: new Map(unpackRecords<Bay>(packed.bays, { siteId }).map((bay) => [bay.index, bay])),
+    locations,
+    checks: new Map(checks.map(([id, table]) => [id, unpackTable<CheckTable>(table)])),
+    findings: unpackFindings(packed, siteId),
   };
 }
 

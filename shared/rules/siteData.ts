@@ -74,12 +74,39 @@ export function contentOf(data: Pick<SiteData, 'contents'>, idInRow: string): Ro
   return data.contents.get(rowKeyOf(idInRow)) ?? EMPTY_ROW;
 }
 
-export function findFinding(data: Pick<SiteData, 'contents'>, id: string): Finding | undefined {
-  for (const { findings } of data.contents.values()) {
-    const finding = findings.get(id);
-    if (finding) return finding;
+type Contents = SiteData['contents'];
+
+const lastSeenBays = new WeakMap<Contents, Map<string, string>>();
+
+/**
+ * The bay where each finding was last put. All versions of a site share one such index, so it may
+ * name a finding that this version lacks or has elsewhere, but it never misses one.
+ */
+export function findingIndexOf(contents: Contents): Map<string, string> {
+  let index = lastSeenBays.get(contents);
+  if (!index) {
+    lastSeenBays.set(contents, (index = new Map()));
+    for (const { findings } of contents.values()) {
+      for (const { id, bayId } of findings.values()) index.set(id, bayId);
+    }
   }
-  return undefined;
+  return index;
+}
+
+/** Whoever puts a finding into the copy must add it to the index. */
+export function copyContents(contents: Contents): Map<string, RowContent> {
+  const copy = new Map(contents);
+  lastSeenBays.set(copy, findingIndexOf(contents));
+  return copy;
+}
+
+export function findFinding(data: Pick<SiteData, 'contents'>, id: string): Finding | undefined {
+  const bayId = findingIndexOf(data.contents).get(id);
+  if (!bayId) return undefined;
+  return (
+    contentOf(data, bayId).findings.get(id) ??
+    [...data.contents.values()].find(({ findings }) => findings.has(id))?.findings.get(id)
+  );
 }
 
 /** Where a slot is in the table, or where it would go. */

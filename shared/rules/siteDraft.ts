@@ -5,7 +5,9 @@ import type { Change } from '../schema/records';
 import { bayIndexOf, placeOf, rowKeyOf, slotOf } from './ids';
 import {
   contentOf,
+  copyContents,
   findFinding,
+  findingIndexOf,
   slotIndex,
   type Finding,
   type RowContent,
@@ -95,7 +97,7 @@ export class SiteDraft {
 
   private putDeficiency(deficiency: Deficiency): void {
     const { id, bayId } = deficiency;
-    const before = contentOf(this.data, bayId).findings.get(id) ?? findFinding(this.data, id);
+    const before = findFinding(this.data, id);
     if (before && before.bayId !== bayId) this.ownFindings(before.bayId).delete(id);
     const details = { photos: before?.photos ?? [], history: before?.history ?? [] };
     // V8 is several times slower at a spread that is followed by new keys.
@@ -123,6 +125,7 @@ export class SiteDraft {
 
   private putFinding(finding: Finding): void {
     this.ownFindings(finding.bayId).set(finding.id, finding);
+    findingIndexOf(this.data.contents).set(finding.id, finding.bayId);
   }
 
   private ownFindings(bayId: string): Map<string, Finding> {
@@ -133,7 +136,8 @@ export class SiteDraft {
   private ownContent(idInRow: string): RowContent {
     return this.own(contentOf(this.data, idInRow), (shared) => {
       const content = { ...shared };
-      this.data.contents = this.ownMap(this.data.contents).set(rowKeyOf(idInRow), content);
+      const contents = this.own(this.data.contents, copyContents) as Map<string, RowContent>;
+      this.data.contents = contents.set(rowKeyOf(idInRow), content);
       return content;
     });
   }

@@ -1,10 +1,12 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 
+import { bayIdOf } from '@shared/rules/ids';
 import { packSite, unpackSite } from '@shared/rules/packing';
+import { findFinding } from '@shared/rules/siteData';
 import { packedSiteSchema } from '@shared/schema/packed';
 
-import { change, newCheck, newInspection, newPhoto } from '../support/intents';
+import { change, newCheck, newInspection, newPhoto, newRow } from '../support/intents';
 import { admin, ledger, manager } from './ledger';
 
 const upTo = (max) => fc.integer({ min: 1, max });
@@ -63,4 +65,17 @@ it('leaves a site as it was when a later edit is made over it', () => {
   book.edit(admin, id, { bayId: book.bayId(2) });
   book.addRepairPhoto(id);
   expect(earlier).toEqual(copy);
+});
+
+it('finds a finding where each version of the site has it', () => {
+  const book = ledger();
+  const otherRow = newRow(book.siteId, { code: 'Z', y: 20 });
+  book.apply(admin, otherRow);
+  const otherBayId = bayIdOf(otherRow.entityId, 1);
+  const without = book.data;
+  const id = book.record(1);
+  const recorded = book.data;
+  book.edit(admin, id, { bayId: otherBayId });
+  const bayIds = [without, recorded, book.data].map((data) => findFinding(data, id)?.bayId);
+  expect(bayIds).toEqual([undefined, book.bayId(1), otherBayId]);
 });
