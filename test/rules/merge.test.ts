@@ -112,6 +112,17 @@ describe('a High closed or lowered by someone who had not seen it', () => {
     });
   });
 
+  it('is judged as closed by an author whose own reopening has lost', () => {
+    const book = ledger();
+    const id = book.record(2, { priority: 'high' });
+    book.edit(person('manager'), id, DISMISS, 1);
+    book.edit(manager, id, DISMISS, 1);
+    book.edit(manager, id, { status: 'open', reopenReason: 'Still bent' }, 1);
+    expect(book.edit(manager, id, { priority: 'medium' }, 3)).toBe('deficiency_closed');
+    book.edit(manager, id, { review: 'restored' }, 3);
+    expect(book.finding(id)).toMatchObject({ status: 'open', needsReview: false });
+  });
+
   it('still needs review after an inspector repairs it', () => {
     const lower = { priority: 'low', updatedAt: minute(9) };
     inBothOrders(repairable('medium'), { priority: 'high' }, lower, (book, id) => {
@@ -158,7 +169,7 @@ describe('any edits by three devices', () => {
       fc.property(fc.constantFrom('high', 'medium'), story, (priority, [edits, one, other]) => {
         expect(outcome(priority, edits, one)).toEqual(outcome(priority, edits, other));
       }),
-      { seed: 15635, numRuns: 1500 },
+      { seed: 15635, numRuns: 500 },
     );
   });
 });

@@ -18,15 +18,15 @@ export function isLiveHigh({ status, priority }: Standing): boolean {
 
 /** What an author had on screen: their base version, with their own later edits over it. */
 export function standingSeenBy(viewer: Viewer, finding: Finding): Standing {
-  const since = finding.history.filter(({ version }) => version > viewer.baseVersion);
-  const atBase = (field: keyof Standing): unknown =>
-    since.find(({ changes }) => changes[field])?.changes[field]?.[0] ?? finding[field];
-  const seen = { status: atBase('status') as Status, priority: atBase('priority') as Priority };
-  for (const own of since.filter((entry) => hadSeen(viewer, entry))) {
-    seen.status = own.askedStatus ?? seen.status;
-    seen.priority = own.askedPriority ?? seen.priority;
-  }
-  return seen;
+  const { history } = finding;
+  const known = history.filter((entry) => hadSeen(viewer, entry));
+  const since = history.filter(({ version }) => version > viewer.baseVersion);
+  const atBase = since.find(({ changes }) => changes.priority)?.changes.priority?.[0];
+  const own = since.filter((entry) => entry.askedPriority && known.includes(entry)).at(-1);
+  return {
+    status: standingRequests(known)[0]?.askedStatus ?? 'open',
+    priority: own?.askedPriority ?? (atBase as Priority | undefined) ?? finding.priority,
+  };
 }
 
 /** The status changes that no later one knowingly replaced, the prevailing one first. */
