@@ -23,7 +23,7 @@ const SMALLEST_BATCH_ON_WEAK_LINK = 50;
 
 /** Sends the queue's operations in order. */
 export class Pusher {
-  /** Sites where a push met a conflict, until a pull has brought it. */
+  /** Sites where a push or the list of sites showed a conflict, until a pull has brought it. */
   readonly conflictedSites = new Set<string>();
   private readonly offeredAgain = new WeakSet<Queued>();
   private batchSize = MAX_OPERATIONS_PER_PUSH;

@@ -57,14 +57,18 @@ async function pull({ context, pusher, copies }: RoundParts, isWide: boolean): P
   ]);
 
   const limit = pLimit(PULLS_AT_ONCE);
-  const pulls = [...siteIds].map((siteId) =>
+  const refresh = (siteId: string): Promise<void> =>
     limit(async () => {
       // A conflict can only be shown from a copy of its site.
       await copies.refresh(siteId, { download: pusher.conflictedSites.has(siteId) });
       pusher.conflictedSites.delete(siteId);
-    }),
-  );
-  const errors = (await Promise.allSettled([...pulls, isWide && listSites(context)]))
+    });
+  const pulls = [...siteIds].map(refresh);
+  const pullListed = async (): Promise<void> => {
+    const conflicted = await listSites(context, pusher.conflictedSites);
+    await Promise.all(conflicted.filter((siteId) => !siteIds.has(siteId)).map(refresh));
+  };
+  const errors = (await Promise.allSettled([...pulls, isWide && pullListed()]))
     .flatMap((outcome) => (outcome.status === 'rejected' ? [outcome.reason] : []))
     .filter((error) => !hasCode(error, 'site_forbidden'));
   if (errors.some((error) => hasCode(error, 'subscription_inactive'))) return false;
@@ -72,8 +76,15 @@ async function pull({ context, pusher, copies }: RoundParts, isWide: boolean): P
   return true;
 }
 
-async function listSites({ adapters, api, storage, showData }: SyncContext): Promise<void> {
+/** Notes the sites with a new conflict and no copy to show it from, and gives all that are noted. */
+async function listSites(context: SyncContext, conflicted: Set<string>): Promise<string[]> {
+  const { adapters, api, storage, showData } = context;
   const listing = { cards: await api.listSites(), listedAt: adapters.clock.now() };
+  const counts = new Map(storage.cards.listing?.cards.map((card) => [card.id, card.conflictCount]));
+  for (const { id, conflictCount = 0 } of listing.cards) {
+    if (conflictCount > (counts.get(id) ?? 0) && !storage.copies.facts.has(id)) conflicted.add(id);
+  }
   await storage.inTurn(() => storage.commit(storage.cards.set(listing)));
   showData();
+  return listing.cards.map(({ id }) => id).filter((id) => conflicted.has(id));
 }

@@ -1,4 +1,4 @@
-import { and, eq, not } from 'drizzle-orm';
+import { and, eq, getTableColumns, not, sql } from 'drizzle-orm';
 
 import { canSeeSite, type Actor } from '@shared/rules/permissions';
 import { REFUSALS } from '@shared/rules/refusals';
@@ -6,6 +6,7 @@ import { siteCardSchema, type SiteCard } from '@shared/schema/sync';
 
 import type { Queries } from '../db/connection';
 import { sites } from '../db/schema/layout';
+import { conflicts } from '../db/schema/sync';
 import { ApiError } from '../lib/errors';
 
 /** Whose a site is, and its latest commit. */
@@ -35,8 +36,11 @@ export function requireReadable(
 }
 
 export async function listSites(db: Queries, actor: Actor): Promise<SiteCard[]> {
+  const awaitsActor = sql`${actor.id} in (kept->>'userId', lost->>'userId')
+    and ${actor.id} <> all(cleared_by)`;
+  const conflictCount = db.$count(conflicts, and(eq(conflicts.siteId, sites.id), awaitsActor));
   const standing = await db
-    .select()
+    .select({ ...getTableColumns(sites), conflictCount })
     .from(sites)
     .where(and(eq(sites.orgId, actor.orgId), not(sites.deleted)))
     .orderBy(sites.name, sites.id);

@@ -13,7 +13,11 @@ export const siteSummarySchema = z.object({
 });
 export type SiteSummary = z.infer<typeof siteSummarySchema>;
 
-export const siteCardSchema = siteSchema.extend(siteSummarySchema.shape);
+export const siteCardSchema = siteSchema.extend({
+  ...siteSummarySchema.shape,
+  /** In the server's list: the caller's conflicts there that they have not cleared. */
+  conflictCount: z.int().optional(),
+});
 export type SiteCard = z.infer<typeof siteCardSchema>;
 
 export const sitesReplySchema = z.object({ sites: z.array(siteCardSchema) });

@@ -132,3 +132,12 @@ it("deletes only a row's last bay, and no bay with an unresolved finding", async
   const { data } = await download(admin, siteId);
   expect([...data.rows.values()]).toMatchObject([{ bayCount: 3 }]);
 });
+
+it('names the fields that a new record lacks', async () => {
+  const { inspector, siteId, bay } = await createWarehouse(server);
+  const finding = newDeficiency(siteId, bay(1));
+  const photo = whole('photo', { id: randomUUID(), deficiencyId: finding.entityId });
+
+  const [, { code, reason }] = await push(inspector, [finding, photo]);
+  expect([code, reason]).toEqual(['invalid', expect.stringMatching(/^kind: .*width: .*height: /)]);
+});

@@ -169,3 +169,21 @@ it('holds back only what depends on a rejected item, and discards the same', asy
   expect([device.queue(), device.tablet.files.size]).toEqual([[], 0]);
   await device.atRest();
 });
+
+it('tells an admin that a finding brought back the site that they deleted', async () => {
+  const { tabletOf, admin, inspector, record, siteId } = await warehouseOn(server);
+  const [desk, aisle] = [await tabletOf(admin), await tabletOf(inspector)];
+  await aisle.setNetwork(false);
+  const id = await record(aisle, { priority: 'high' });
+  await desk.save(siteId, removal('site', siteId));
+  await desk.sync();
+  expect(desk.state.sites).toEqual([]);
+
+  await aisle.setNetwork(true);
+  await desk.sync();
+  expect(desk.state.conflicts).toMatchObject([{ conflict: { entity: 'site', restoredFor: id } }]);
+
+  await desk.workspace.copies.remove(siteId);
+  await desk.sync();
+  expect(desk.state.sites).toMatchObject([{ copy: null }]);
+});
