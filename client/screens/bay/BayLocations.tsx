@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
@@ -27,14 +27,17 @@ export function BayLocations({ view, onEdit, children }: Props): ReactElement {
   const { t } = useI18n();
   const canEditLayout = useAppSelector((state) => selectCan(state, 'editLayout'));
   const [edited, setEdited] = useState<BayView>();
+  // Up to 60 lines lie below the fold, so the screen opens without waiting for them.
+  const isOpen = useDeferredValue(true, false);
 
   return (
     <Card title={t('bay.locations')}>
       {children}
       <View style={styles.list}>
-        {view.locations.map((location) => (
-          <LocationLine key={location.id} location={location} onEdit={onEdit} />
-        ))}
+        {isOpen &&
+          view.locations.map((location) => (
+            <LocationLine key={location.id} location={location} onEdit={onEdit} />
+          ))}
       </View>
       {canEditLayout && (
         <Button

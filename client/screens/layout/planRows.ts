@@ -8,7 +8,7 @@ import type { RackRow, RackRowFields } from '@shared/schema/layout';
 
 import { sheetOf, toScreen, type Camera, type Size } from './camera';
 
-/** A row and how to colour it. One that is only proposed has a single tone instead of findings. */
+/** A row and how to colour it. One that a form proposes has no findings. */
 export interface PlanRow<Row = RackRowFields> extends Partial<Omit<RowSafety, 'openCounts'>> {
   row: Row;
   proposed?: boolean;
