@@ -15,13 +15,15 @@ function packColumn(cells: unknown[]): Column {
   return distinct.size > cells.length / 2 ? cells : { cells: [...distinct.keys()], picks };
 }
 
+function haveSameCells(a: unknown[], b: unknown[]): boolean {
+  return a === b || a.every((cell, at) => cell === b[at]);
+}
+
 export function packTable(table: Table): PackedTable {
   const fields = Object.entries(table);
   const columns: PackedTable['columns'] = {};
   for (const [field, cells] of fields) {
-    const [twin] = fields.find(([, other]) =>
-      other.every((cell, at) => Object.is(cell, cells[at])),
-    )!;
+    const [twin] = fields.find(([, other]) => haveSameCells(other, cells))!;
     columns[field] = twin === field ? packColumn(cells) : twin;
   }
   return { count: fields[0]?.[1].length ?? 0, columns };
