@@ -1,5 +1,6 @@
 /** One saved finding: reading it, and what can be done to it without the form. */
 import { checkIdOf } from '@shared/rules/ids';
+import { effectivePriority } from '@shared/rules/lifecycle';
 import { placeInBay } from '@shared/rules/positionParts';
 import { Refusal } from '@shared/rules/refusals';
 import {
@@ -54,7 +55,7 @@ export const recheckFinding =
   (finding: Deficiency, recheck: Recheck, inspectionId?: string): Command =>
   async (dispatch, _getState, engine) => {
     const { siteId, id, version, bayId } = finding;
-    const priority = recheck === 'worse' ? ONE_STEP_WORSE[finding.priority] : undefined;
+    const priority = recheck === 'worse' ? ONE_STEP_WORSE[effectivePriority(finding)] : undefined;
     const raised = changedFields(finding, { priority });
     const intents = [upsert('deficiency', id, version, { recheck, ...raised })];
     if (inspectionId) {

@@ -24,6 +24,7 @@ afterAll(() => server.stop());
 
 const { PHOTO_DIR } = server.context.settings;
 const incoming = join(PHOTO_DIR, 'incoming');
+const png = await plainImage().png().toBuffer();
 const jpeg = await plainImage().toBuffer();
 
 async function recordPhoto() {
@@ -125,6 +126,7 @@ describe('an upload', () => {
     ['half a JPEG', jpeg.subarray(0, jpeg.length / 2), 'photo_unreadable'],
     ['a JPEG that lacks its last bytes', jpeg.subarray(0, -10), 'photo_unreadable'],
     ['an empty file', Buffer.alloc(0), 'photo_unreadable'],
+    ['a PNG', png, 'photo_unreadable'],
     ['a drawing', Buffer.from('<svg width="9" height="9"/>'), 'photo_unreadable'],
     ['too many pixels', claimingSize(30_000), 'too_large'],
     ['too many bytes', Buffer.concat([jpeg, Buffer.alloc(16 * 1024 * 1024)]), 'too_large'],

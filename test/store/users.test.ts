@@ -15,13 +15,12 @@ it.each([
 ])('sends a new site ahead of %s that assigns it', async (_name, assigning) => {
   const { tabletOf, admin, inspector } = await warehouseOn(server);
   const device = await tabletOf(admin);
-  const dispatch = (command) => command(dispatch, () => ({ engine: device.state }), device.engine);
   const site = newSite();
   const recover = device.intercept(noAnswer);
   await device.save(site.entityId, site);
   await device.atRest();
   recover();
 
-  const saved = await dispatch(assigning(inspector.user, [site.entityId]));
+  const saved = await device.dispatch(assigning(inspector.user, [site.entityId]));
   expect(saved.siteIds).toEqual([site.entityId]);
 });

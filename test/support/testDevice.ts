@@ -45,6 +45,9 @@ export async function testDevice({ subscription = undefined, ...tabletOptions })
       await device.atRest();
     },
     wait: (ms) => tablet.clock.advance(ms, device.atRest),
+    /** Runs a store command over the engine's state. Plain actions go nowhere. */
+    dispatch: (command) =>
+      command.call?.(null, device.dispatch, () => ({ engine: device.state }), device.engine),
     save: (siteId, ...intents) => device.workspace.work.save(siteId, intents),
     /** Stores a photo's files, and gives the operation that records it. */
     async photograph(siteId, deficiencyId, bytes, kind = 'finding') {
