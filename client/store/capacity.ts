@@ -1,35 +1,10 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-
 import { viewLocation } from '@shared/rules/capacity';
-import type { CapacityFilter } from '@shared/rules/capacityTable';
 import { bayIdOf, slotOf, type Place } from '@shared/rules/ids';
 import { storedLocation, type RowContent } from '@shared/rules/siteData';
 import type { PalletLocationFields, RackRow } from '@shared/schema/layout';
 import { upsert } from '@shared/schema/operations';
 
 import { changedFields, type Command } from './command';
-import type { RootState } from './rootReducer';
-
-const NO_FILTER: CapacityFilter = { over: false, blocked: false, search: '' };
-
-const slice = createSlice({
-  name: 'capacityFilters',
-  initialState: {} as Record<string, CapacityFilter>,
-  reducers: {
-    /** Replaces the site's filter: whatever is left out is cleared. */
-    capacityFilterSet(state, action: PayloadAction<{ siteId: string } & Partial<CapacityFilter>>) {
-      const { siteId, ...filter } = action.payload;
-      state[siteId] = { ...NO_FILTER, ...filter };
-    },
-  },
-});
-
-export const capacityFiltersReducer = slice.reducer;
-export const { capacityFilterSet } = slice.actions;
-
-export function selectCapacityFilter(state: RootState, siteId: string): CapacityFilter {
-  return state.capacityFilters[siteId] ?? NO_FILTER;
-}
 
 /** A row as the user saw it when the form opened. */
 export interface SeenRow {

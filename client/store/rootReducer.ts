@@ -1,6 +1,6 @@
 import { combineReducers, type Reducer } from '@reduxjs/toolkit';
 
-import { capacityFiltersReducer } from './capacity';
+import { capacityFiltersReducer } from './capacityFilters';
 import { engineChanged, engineReducer } from './engineSlice';
 import { filtersReducer } from './filters';
 import { findingFormsReducer } from './findingForms';

@@ -1,14 +1,12 @@
-import { uniformInt } from 'pure-rand/distribution/uniformInt';
-import { mersenne } from 'pure-rand/generator/mersenne';
+import { createDice } from '../../dev/seed/dice';
 
 /** The simulation's only source of chance. */
 export function seededDice(seed) {
-  const generator = mersenne(seed);
-  const between = (min, max) => uniformInt(generator, min, max);
+  const { between, chance, pick } = createDice(seed);
   return {
     between,
-    chance: (percent) => between(1, 100) <= percent,
-    pick: (items) => (items.length > 0 ? items[between(0, items.length - 1)] : undefined),
+    chance,
+    pick: (items) => (items.length > 0 ? pick(items) : undefined),
     /** Takes `{name: weight}` and gives a name. */
     weighted(weights) {
       let left = between(

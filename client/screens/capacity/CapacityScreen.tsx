@@ -5,7 +5,7 @@ import { useSiteId } from '@/context/SiteContext';
 import { useI18n } from '@/hooks/useI18n';
 import { useSiteData } from '@/hooks/useSiteData';
 import { SiteScreen } from '@/navigation/SiteScreen';
-import { capacityFilterSet, selectCapacityFilter } from '@/store/capacity';
+import { capacityFilterSet, selectCapacityFilter } from '@/store/capacityFilters';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectCan } from '@/store/selectors';
 import type { SiteTabProps } from '@/types/routes';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { useSiteId } from '@/context/SiteContext';
-import { capacityFilterSet } from '@/store/capacity';
+import { capacityFilterSet } from '@/store/capacityFilters';
 import { filtersReset } from '@/store/filters';
 import { useAppDispatch } from '@/store/hooks';
 import type { SiteTabProps } from '@/types/routes';
