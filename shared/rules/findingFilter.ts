@@ -60,9 +60,11 @@ export function matchesKind(finding: Deficiency, { priorities, components }: Kin
 export interface Filterable {
   finding: Finding;
   rowKey: string;
-  priority: Priority;
-  component: ComponentType;
-  status: Status;
+  /** Positions in PRIORITIES, COMPONENT_TYPES and STATUSES: arrays count faster than names. */
+  priority: number;
+  component: number;
+  status: number;
+  needsReview: boolean;
   dueAt: number;
 }
 
@@ -80,10 +82,13 @@ export const filterablesOfRow = memoByIdentity(({ mediumDueDays }: Site) =>
       finding,
       // One string for the whole row keeps the look-ups by row fast.
       rowKey: (rowKey ??= rowKeyOf(finding.bayId)),
-      priority: effectivePriority(finding),
-      component: finding.componentType,
+      priority: PRIORITIES.indexOf(effectivePriority(finding)),
+      component: COMPONENT_TYPES.indexOf(finding.componentType),
       // A closing that awaits review has resolved nothing yet.
-      status: finding.needsReview && isClosed(finding.status) ? 'open' : finding.status,
+      status: STATUSES.indexOf(
+        finding.needsReview && isClosed(finding.status) ? 'open' : finding.status,
+      ),
+      needsReview: finding.needsReview,
       dueAt: overdueFrom(finding, mediumDueDays),
     }));
   }),
@@ -108,8 +113,23 @@ export interface Filtered {
   counts: FacetCounts;
 }
 
-function zeros<Key extends string>(keys: readonly Key[]): Record<Key, number> {
-  return Object.fromEntries(keys.map((key) => [key, 0])) as Record<Key, number>;
+/** One group during a pass: by position, 1 for each value that it excludes, and its counts. */
+class Tally<Value extends string> {
+  readonly excludes: number[];
+  readonly counts: number[];
+
+  constructor(
+    private readonly values: readonly Value[],
+    chosen: readonly Value[],
+  ) {
+    this.excludes = values.map((value) => (allows(chosen, value) ? 0 : 1));
+    this.counts = values.map(() => 0);
+  }
+
+  byName(): Record<Value, number> {
+    const named = this.values.map((value, at) => [value, this.counts[at]]);
+    return Object.fromEntries(named);
+  }
 }
 
 /** The matches, in the order given, and every chip's count, in one pass. */
@@ -119,43 +139,52 @@ export function filterFindings(
   { now, unsentIds }: FlagContext,
 ): Filtered {
   const matches: Finding[] = [];
-  const counts: FacetCounts = {
-    priorities: zeros(PRIORITIES),
-    components: zeros(COMPONENT_TYPES),
-    statuses: zeros(STATUSES),
-    flags: zeros(FLAGS),
-    rows: new Map(),
-  };
-  const rows = new Set(filter.rows);
-  const flags = { overdue: false, needsReview: false, unsynced: false };
-  const hasFlag = (flag: Flag): boolean => flags[flag];
+  const priorities = new Tally(PRIORITIES, filter.priorities);
+  const components = new Tally(COMPONENT_TYPES, filter.components);
+  const statuses = new Tally(STATUSES, filter.statuses);
+  const flags = { overdue: 0, needsReview: 0, unsynced: 0 };
+  const rows = new Map<string, number>();
+  const chosenRows = new Set(filter.rows);
+  const [wantsOverdue, wantsReview, wantsUnsynced] = FLAGS.map((flag) =>
+    filter.flags.includes(flag),
+  );
 
   for (const entry of entries) {
-    const { finding, rowKey, priority, component, status } = entry;
-    flags.overdue = entry.dueAt <= now;
-    flags.needsReview = finding.needsReview;
-    flags.unsynced = unsentIds?.has(finding.id) ?? false;
+    const { finding, rowKey, priority, component, status, needsReview } = entry;
+    const overdue = entry.dueAt <= now;
+    const unsynced = !!unsentIds?.size && unsentIds.has(finding.id);
+    const isFlagged =
+      (wantsOverdue && overdue) || (wantsReview && needsReview) || (wantsUnsynced && unsynced);
 
-    const byPriority = allows(filter.priorities, priority) ? 0 : 1;
-    const byComponent = allows(filter.components, component) ? 0 : 1;
-    const byStatus = allows(filter.statuses, status) ? 0 : 1;
-    const byFlag = filter.flags.length === 0 || filter.flags.some(hasFlag) ? 0 : 1;
-    const byRow = rows.size === 0 || rows.has(rowKey) ? 0 : 1;
+    const byPriority = priorities.excludes[priority]!;
+    const byComponent = components.excludes[component]!;
+    const byStatus = statuses.excludes[status]!;
+    const byFlag = filter.flags.length === 0 || isFlagged ? 0 : 1;
+    const byRow = chosenRows.size === 0 || chosenRows.has(rowKey) ? 0 : 1;
     const exclusions = byPriority + byComponent + byStatus + byFlag + byRow;
 
     // A finding counts in a group when nothing but that group excludes it.
     if (exclusions === 0) matches.push(finding);
-    if (exclusions === byPriority) counts.priorities[priority] += 1;
-    if (exclusions === byComponent) counts.components[component] += 1;
-    if (exclusions === byStatus) counts.statuses[status] += 1;
-    if (exclusions === byRow) counts.rows.set(rowKey, (counts.rows.get(rowKey) ?? 0) + 1);
+    if (exclusions === byPriority) priorities.counts[priority]! += 1;
+    if (exclusions === byComponent) components.counts[component]! += 1;
+    if (exclusions === byStatus) statuses.counts[status]! += 1;
+    if (exclusions === byRow) rows.set(rowKey, (rows.get(rowKey) ?? 0) + 1);
     if (exclusions === byFlag) {
-      if (flags.overdue) counts.flags.overdue += 1;
-      if (flags.needsReview) counts.flags.needsReview += 1;
-      if (flags.unsynced) counts.flags.unsynced += 1;
+      if (overdue) flags.overdue += 1;
+      if (needsReview) flags.needsReview += 1;
+      if (unsynced) flags.unsynced += 1;
     }
   }
-  return { matches, counts };
+  return {
+    matches,
+    counts: {
+      priorities: priorities.byName(),
+      components: components.byName(),
+      statuses: statuses.byName(),
+      flags,
+      rows,
+    },
+  };
 }
 
 /** What the list's chips would count with these groups set. Only `overdue` needs `now`. */

@@ -25,9 +25,9 @@ function wordTest(word: string, { rows, nameOf }: Vocabulary): Test {
   const rowKeys = new Set((lettered.length > 0 ? lettered : begun).map(({ id }) => rowKeyOf(id)));
   if (lettered.length > 0) return ({ rowKey }) => rowKeys.has(rowKey);
 
-  const components = COMPONENT_TYPES.filter((type) => searchable(nameOf(type)).includes(word));
+  const isNamed = COMPONENT_TYPES.map((type) => searchable(nameOf(type)).includes(word));
   return ({ keys, rowKey, component }) =>
-    keys.text.includes(word) || components.includes(component) || rowKeys.has(rowKey);
+    isNamed[component] || rowKeys.has(rowKey) || keys.text.includes(word);
 }
 
 /** The first location code among the words, and the words around it. */

@@ -15,7 +15,7 @@ export const changes = defineMessages({
       conflict: 'Conflict',
     },
     did: {
-      record: 'New deficiency: %{description}',
+      record: 'New deficiency · %{description}',
       addPhoto: 'Photo of the damage',
       addRepairPhoto: 'Photo of the repair',
       removePhoto: 'Photo removed',
@@ -87,7 +87,7 @@ export const changes = defineMessages({
       conflict: 'Conflit',
     },
     did: {
-      record: 'Nouvelle anomalie\u00a0: %{description}',
+      record: 'Nouvelle anomalie · %{description}',
       addPhoto: 'Photo du dommage',
       addRepairPhoto: 'Photo de la réparation',
       removePhoto: 'Photo retirée',
@@ -159,7 +159,7 @@ export const changes = defineMessages({
       conflict: 'Conflicto',
     },
     did: {
-      record: 'Nueva deficiencia: %{description}',
+      record: 'Nueva deficiencia · %{description}',
       addPhoto: 'Foto del daño',
       addRepairPhoto: 'Foto de la reparación',
       removePhoto: 'Foto eliminada',

@@ -13,6 +13,8 @@ import { rowOf, type Finding } from '@shared/rules/siteData';
 import type { Listing } from './useListing';
 
 const NO_ANCHORING = { disabled: true };
+/** Every row drawn out of sight is drawn again at each chip and search key. */
+const DRAW_DISTANCE = 100;
 const keyOf = ({ id }: Finding): string => id;
 
 interface Props {
@@ -70,6 +72,7 @@ export function FindingList({ listing, selectedId, onPress }: Props): ReactEleme
       data={matches}
       keyExtractor={keyOf}
       renderItem={renderItem}
+      drawDistance={DRAW_DISTANCE}
       initialScrollIndex={openingIndex}
       onScroll={handleScroll}
       maintainVisibleContentPosition={NO_ANCHORING}
