@@ -1,6 +1,6 @@
-import { packHead, packRow, unpackHead, unpackRow } from '@shared/rules/packing';
-import type { RowContent, SiteData } from '@shared/rules/siteData';
-import type { PackedSite } from '@shared/schema/packed';
+import { packHead, packRow, unpackSite } from '@shared/rules/packing';
+import type { SiteData } from '@shared/rules/siteData';
+import type { PackedRow, PackedSite } from '@shared/schema/packed';
 import type { SiteCard } from '@shared/schema/sync';
 
 import { jsonEntry, readAll, sweep, type Entry } from './batches';
@@ -10,8 +10,10 @@ import type { Write } from './write';
 const MANIFEST = 'site:';
 const CHUNK = 'chunk:';
 const HEAD = 'head';
-// At three bytes a character, still well under Android's 2 MB per value.
-const CHUNK_CHARACTERS = 400_000;
+// Each key costs time to read, and each row in a group costs time when one of them changes.
+const ROW_GROUPS = 32;
+// Far under Android's 2 MB per value. Chromium is slower with larger ones.
+const CHUNK_CHARACTERS = 120_000;
 
 /** What is known of an offline copy without reading its records. */
 export interface CopyFacts {
@@ -22,11 +24,21 @@ export interface CopyFacts {
   photoCount: number;
 }
 
-/** A part is the site's head or one row. Its chunks are never rewritten, only replaced. */
+/** A part is the site's head or a group of rows. Its chunks are never rewritten, only replaced. */
 type Part = [generation: number, chunkCount: number];
 
 interface Manifest extends CopyFacts {
   parts: Record<string, Part>;
+}
+
+function groupOf(rowKey: string): string {
+  return String(parseInt(rowKey.slice(-2), 16) % ROW_GROUPS);
+}
+
+function inGroups(rows: [rowKey: string, PackedRow][]): Record<string, PackedSite['contents']> {
+  const groups: Record<string, PackedSite['contents']> = {};
+  for (const [rowKey, row] of rows) (groups[groupOf(rowKey)] ??= {})[rowKey] = row;
+  return groups;
 }
 
 function splitText(text: string): string[] {
@@ -75,29 +87,33 @@ export class CopyStore {
   async read(siteId: string): Promise<SiteData> {
     const parts = Object.entries(this.manifests.get(siteId)?.parts ?? {});
     const chunks = new Map(await readAll(this.partition.store, parts.flatMap(chunkKeys)));
-    const contents = new Map<string, RowContent>();
+    const contents = {};
     let head;
     for (const part of parts) {
       const texts = chunkKeys(part).map((key) => chunks.get(key));
       const packed = JSON.parse(texts.join(''));
       if (part[0] === HEAD) head = packed;
-      else contents.set(part[0], unpackRow(packed, siteId));
+      else Object.assign(contents, packed);
     }
-    return { ...unpackHead(head), contents };
+    return unpackSite({ ...head, contents });
   }
 
   replace(facts: CopyFacts, { contents, ...head }: PackedSite): Write {
-    return this.switchTo(facts, {}, { ...contents, [HEAD]: head });
+    return this.switchTo(facts, {}, { ...inGroups(Object.entries(contents)), [HEAD]: head });
   }
 
   /** Writes only the parts in which `after` differs from `before`. */
   update(facts: CopyFacts, before: SiteData, after: SiteData): Write {
-    const changed: Record<string, unknown> = {};
+    const rows = [...after.contents];
+    const edited = rows.filter(([rowKey, content]) => content !== before.contents.get(rowKey));
+    const stale = new Set(edited.map(([rowKey]) => groupOf(rowKey)));
+    const changed: Record<string, unknown> = inGroups(
+      rows
+        .filter(([rowKey]) => stale.has(groupOf(rowKey)))
+        .map(([rowKey, content]) => [rowKey, packRow(content)]),
+    );
     const headParts = ['site', 'rows', 'inspections', 'conflicts'] as const;
     if (headParts.some((part) => before[part] !== after[part])) changed[HEAD] = packHead(after);
-    for (const [rowKey, content] of after.contents) {
-      if (content !== before.contents.get(rowKey)) changed[rowKey] = packRow(content);
-    }
     return this.amend(facts, changed);
   }
 

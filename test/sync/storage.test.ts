@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 
+import { writeAll } from '@/storage/batches';
 import { bayIdOf } from '@shared/rules/ids';
 import { findFinding } from '@shared/rules/siteData';
 
@@ -123,7 +124,12 @@ describe("a site beyond Android's limits on values and batches", () => {
     const { photos, history, ...sample } = findFinding(backend.dataOf(siteId), id);
     const findings = Array.from({ length: 10_000 }, (_, at) => ({
       entity: 'deficiency',
-      record: { ...sample, id: randomUUID(), bayId: bayIdOf(rows[at]?.entityId ?? rowId, 1) },
+      record: {
+        ...sample,
+        id: randomUUID(),
+        description: at + '🔧'.repeat(495),
+        bayId: bayIdOf(rows[at]?.entityId ?? rowId, 1),
+      },
     }));
     backend.store(siteId, findings);
     return warehouse;
@@ -137,8 +143,11 @@ describe("a site beyond Android's limits on values and batches", () => {
     await device.relaunch();
     await device.workspace.copies.open(siteId);
     const descriptions = (data) =>
-      [...data.contents.values()].flatMap((row) =>
-        [...row.findings.values()].map((f) => f.description),
+      Object.fromEntries(
+        [...data.contents].map(([key, row]) => [
+          key,
+          [...row.findings.values()].map((f) => f.description),
+        ]),
       );
     expect(descriptions(device.state.siteData[siteId])).toEqual(
       descriptions(backend.dataOf(siteId)),
@@ -157,13 +166,10 @@ describe("a site beyond Android's limits on values and batches", () => {
     expect(device.state.sites[0].card.openCounts.medium).toBe(10_002);
   });
 
-  it('keeps the old copy and cursor when a write fails halfway', async () => {
+  it('keeps the old copy and cursor when its write fails', async () => {
     const { device, siteId } = await largeWarehouse();
-    let chunkWrites = 0;
-    const makeRoom = failing(
-      device,
-      'write',
-      ([key]) => key.startsWith('chunk:') && ++chunkWrites > 1,
+    const makeRoom = failing(device, 'write', (keys) =>
+      keys.some((key) => key.startsWith('chunk:')),
     );
     await device.sync();
     expect(device.state.sync.retry.problem.code).toBe('storage_failed');
@@ -176,4 +182,16 @@ describe("a site beyond Android's limits on values and batches", () => {
     await device.wait(10 * SECOND);
     expect(device.state.sites[0].card.openCounts.medium).toBe(10_001);
   });
+});
+
+it('stores none of the last entries of a long write that fails halfway', async () => {
+  const entries = Array.from({ length: 1100 }, (_, at) => [`key:${at}`, 'value']);
+  const stored = {};
+  let calls = 0;
+  async function setMany(values) {
+    if (++calls === 2) throw new Error('The disk is full');
+    Object.assign(stored, values);
+  }
+  await expect(writeAll({ setMany }, entries)).rejects.toThrow('The disk is full');
+  expect(stored).toEqual(Object.fromEntries(entries.slice(0, 200)));
 });
