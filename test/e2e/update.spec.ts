@@ -8,10 +8,10 @@ import { startProductionServer } from './support/productionServer';
 
 const test = base.extend({
   server: [
-    async ({}, provide) => {
+    async ({ sso }, provide) => {
       const webDir = await mkdtemp(join(tmpdir(), 'rackwalk-web-'));
       await cp('dist/web', webDir, { recursive: true });
-      const server = await startProductionServer({ webDir });
+      const server = await startProductionServer({ sso, webDir });
       async function release(name: string) {
         await appendFile(join(webDir, 'index.html'), `<template id="${name}"></template>`);
         await writeServiceWorker(webDir);

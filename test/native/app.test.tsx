@@ -1,6 +1,8 @@
 import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { AppRegistry, Linking } from 'react-native';
 
+// Loaded here, so that compiling every screen does not count against the test's time limit.
+import '@/App';
 import { Engine } from '@/sync/engine';
 
 import { setNetwork } from './support/reactNativeModules';

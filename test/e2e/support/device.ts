@@ -57,7 +57,8 @@ export class Device {
 
   /** Airplane mode. It first waits until the app can open without a network. */
   async goOffline() {
-    const isInstalled = () => navigator.serviceWorker.controller?.state === 'activated';
+    const isInstalled = async () =>
+      (await navigator.serviceWorker.getRegistration())?.active?.state === 'activated';
     await expect.poll(() => this.page.evaluate(isInstalled), { timeout: 60_000 }).toBe(true);
     await this.context.setOffline(true);
   }
