@@ -40,6 +40,11 @@ module.exports = defineConfig([
       'import/no-cycle': ['error', { ignoreExternal: true }],
     },
   },
+  {
+    // The peers' packages are installed only to run their benchmark.
+    files: ['bench/peers/**'],
+    rules: { 'import/no-unresolved': ['error', { ignore: ['pouchdb', '^@nozbe/'] }] },
+  },
   walled(['shared/**'], client, server, node, ui),
   walled(['server/**'], client),
   walled(['client/**'], server, node),
