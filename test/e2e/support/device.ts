@@ -19,7 +19,11 @@ export interface DeviceOptions {
 
 /** One tablet: a browser context with storage, a service worker and a network of its own. */
 export class Device {
-  static async open(browser: Browser, server: ProductionServer, options: DeviceOptions = {}) {
+  static async open(
+    browser: Pick<Browser, 'newContext'>,
+    server: ProductionServer,
+    options: DeviceOptions = {},
+  ) {
     const { viewport = 'landscape', camera = true, colorScheme, locale = 'en-US' } = options;
     const context = await browser.newContext({
       baseURL: server.url,

@@ -49,6 +49,7 @@ export async function startProductionServer({ sso = false, webDir = 'dist/web' }
 
   return {
     url,
+    databaseUrl: database.url,
     mails: mailCatcher.mails,
     /** Add to it to list an account on the provider's page. */
     ssoAccounts,
