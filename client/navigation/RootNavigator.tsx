@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { useI18n } from '@/hooks/useI18n';
@@ -25,6 +26,10 @@ import { Scene } from './Scene';
 import { SiteTabsNavigator } from './SiteTabsNavigator';
 
 const Stack = createNativeStackNavigator<RootStackParams>();
+
+// In a browser a card takes the screen below out of the layout. Its rows then measure 0, so a list
+// draws every one of them. Under a transparent screen it keeps its size, and Scene hides it.
+const PRESENTATION = Platform.OS === 'web' ? 'transparentModal' : 'card';
 
 interface LayoutProps {
   route: { params?: { siteId?: string } };
@@ -56,6 +61,7 @@ export function RootNavigator(): ReactElement {
       screenOptions={({ route }) => ({
         headerShown: false,
         animation,
+        presentation: PRESENTATION,
         title: t(`navigation.screen.${route.name}`),
       })}
     >

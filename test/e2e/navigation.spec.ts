@@ -40,6 +40,25 @@ test('each tab has an address that the browser’s Back and a reload return to',
   await expect(page).toHaveURL('/app/sites');
 });
 
+test('a long list keeps its place and its few drawn rows under another screen', async ({
+  org,
+  device,
+}) => {
+  const site = await org.addSite({ rows: [{ bayCount: 10, levelCount: 15, positionCount: 4 }] });
+  const { page } = await device(org.admin);
+  await page.goto(`/app/sites/${site.id}/capacity`);
+  const rows = page.getByTestId('location-row');
+  const table = page.getByTestId('location-table');
+  await expect(rows.first()).toBeVisible();
+  await table.evaluate((list) => (list.scrollTop = 3000));
+
+  await page.getByRole('button', { name: /^Sync center/ }).click();
+  await page.getByRole('button', { name: 'Sync now' }).click();
+  expect(await rows.count()).toBeLessThan(60);
+  await goBack(page);
+  await expect(table).toHaveJSProperty('scrollTop', 3000);
+});
+
 test('an address that leads nowhere offers the way back', async ({ org, device }) => {
   const site = await org.addSite();
   const { page } = await device(await org.invite('inspector'));

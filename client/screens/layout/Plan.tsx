@@ -47,7 +47,6 @@ export function Plan(props: Props): ReactElement {
     const width = Math.round(layout.width);
     const height = Math.round(layout.height);
     const isSame = width === view?.width && height === view.height;
-    // A screen that another one covers measures 0 in a browser.
     if (width > 0 && height > 0 && !isSame) setView({ width, height });
   };
 
