@@ -1,5 +1,6 @@
 import { change, newDeficiency, newInspection } from '../support/intents';
 import { expect, expectAccessible, test } from './support';
+import { rackPart, startAtBay } from './support/recording';
 
 const ROWS = [{ ratedCapacityKg: 1000 }, {}];
 
@@ -185,4 +186,13 @@ test('a manager edits a location’s capacity, but not the levels', async ({ org
   await page.getByRole('textbox', { name: 'Declared load' }).fill('950');
   await button(page, 'Save').click();
   await expect(location).toContainText('95.0%Near capacity');
+});
+
+test('one click of a mouse on a part opens the form', async ({ org, device }) => {
+  const { page } = await startAtBay({ org, device });
+  const beam = rackPart(page, 'Beam · Level 2, front');
+  await beam.hover();
+  await expect(beam.locator('div')).toBeVisible();
+  await beam.click({ delay: 100 });
+  await expect(page.getByRole('combobox', { name: 'Component' })).toHaveValue('beam');
 });

@@ -44,8 +44,7 @@ export function BayElevation({ siteId, bayId, selected, onPressPart }: Props): R
     <View
       role="group"
       aria-label={t('bay.elevation')}
-      // A screen that another one covers measures 0 in a browser.
-      onLayout={({ nativeEvent: { layout } }) => setWidth(Math.floor(layout.width) || width)}
+      onLayout={({ nativeEvent: { layout } }) => setWidth(Math.floor(layout.width))}
       style={[styles.frame, { height: rack?.height }]}
     >
       {view && rack && width > 0 && (
@@ -110,7 +109,8 @@ const styles = StyleSheet.create({
   frame: { width: '100%', maxWidth: WIDEST, alignSelf: 'center' },
   picture: { position: 'absolute', pointerEvents: 'none' },
   target: { position: 'absolute' },
-  light: { flex: 1, opacity: 0.25, borderRadius: Radius.field },
+  // It goes out as the button is released, and a browser drops a click whose target has gone.
+  light: { flex: 1, opacity: 0.25, borderRadius: Radius.field, pointerEvents: 'none' },
   halo: {
     position: 'absolute',
     width: Sizes.gloveTarget,
