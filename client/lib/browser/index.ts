@@ -6,7 +6,7 @@ import { commonAdapters, configuredServerUrl } from '../commonAdapters';
 import { createSsoBrowser } from '../ssoBrowser';
 import { chooseImageFiles } from './chooseImageFiles';
 import { connectivity } from './connectivity';
-import { images } from './images';
+import { createImages } from './images';
 import { createPhotoFiles } from './photoFiles';
 import { prepareCamera } from './prepareCamera';
 import { createSecrets } from './secrets';
@@ -24,7 +24,7 @@ export function createBrowserAdapters(): EngineAdapters {
     fetch: (url, init) => window.fetch(url, init),
     secrets: createSecrets(),
     photoFiles: createPhotoFiles(),
-    images,
+    images: createImages(),
     connectivity,
     ssoBrowser: createSsoBrowser(createURL('app/sso')),
   };
