@@ -1,7 +1,7 @@
 import { change, newDeficiency } from '../support/intents';
 import { expect, expectAccessible, test, VIEWPORTS } from './support';
 import { chip, daysAgo, expectListed, listedCodes, openList, tab } from './support/lists';
-import { button, field, findingRows, shown } from './support/recording';
+import { button, expectBay, field, fillFinding, findingRows, shown } from './support/recording';
 
 /** A High upright in A-02, an overdue Medium beam in A-03-2 and a Low anchor in B-01. */
 async function siteWithThree(org) {
@@ -207,6 +207,22 @@ test('on a phone the list has most of the screen, and leads to a finding and to 
   await page.getByRole('dialog').getByRole('searchbox').fill('b4');
   await button(page, 'Bay B-04').tap();
   await expect(page.getByRole('heading', { name: 'Record deficiency' })).toBeVisible();
+});
+
+test('recording from the list ends on Bay detail, one Back from the list', async ({
+  org,
+  device,
+}) => {
+  const { page } = await startWithThree({ org, device });
+  await button(page, 'Record').tap();
+  await button(page, 'Row B').tap();
+  await button(page, 'Bay B-04').tap();
+  await fillFinding(page);
+  await button(page, 'Save').tap();
+  await expectBay(page, 'B-04');
+
+  await page.goBack();
+  await expect(findingRows(page)).toHaveCount(4);
 });
 
 for (const colorScheme of ['light', 'dark']) {

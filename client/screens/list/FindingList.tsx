@@ -45,7 +45,9 @@ export function FindingList({ listing, selectedId, onPress }: Props): ReactEleme
   }, [view]);
 
   const handleScroll = (): void => {
-    const index = list.current?.getFirstVisibleIndex() ?? 0;
+    // A browser reports the end of a scroll late, when the list may already have closed.
+    if (!list.current) return;
+    const index = list.current.getFirstVisibleIndex();
     const topId = index > 0 ? matches[index]?.id : undefined;
     if (topId !== keptTopId()) store.dispatch(listScrolled({ siteId, topId }));
   };

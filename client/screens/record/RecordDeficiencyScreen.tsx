@@ -39,7 +39,9 @@ function Recording({ route: { params }, navigation }: Props): ReactElement {
 
   const handleFinished = (wantsAnother: boolean): void => {
     if (wantsAnother) setOpened(dispatch(formToRecord({ siteId, bayId, inspectionId }, false)));
-    else navigation.goBack();
+    // An assessment carries on where it was, which may be its checklist.
+    else if (params.inspectionId) navigation.goBack();
+    else navigation.popTo('Bay', { siteId, bayId });
   };
 
   return (
