@@ -58,7 +58,7 @@ test('"Rest of this row OK" leaves out a bay with an unresolved deficiency, and 
 
   await button(page, 'Rest of this row OK').click();
   await expect(
-    page.getByText('2 bays of row A marked OK. 1 bay has deficiencies to recheck.'),
+    page.getByText('2 bays of row A marked OK. 1 bay has deficiencies to re-check.'),
   ).toBeVisible();
   await expect(summary(page)).toContainText(/3 OK.*1 to check/);
   await expect(button(page, 'Rest of this row OK')).toBeDisabled();

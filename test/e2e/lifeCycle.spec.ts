@@ -39,7 +39,7 @@ test('Check 6: an open High blocks all of a bay’s locations until it is Repair
   await expectBlocked(page, 0);
   await fillFinding(page, { priority: 'High' });
   await button(page, 'Save').tap();
-  await expect(page.getByRole('dialog')).toContainText('This finding has reached the server');
+  await expect(page.getByRole('dialog')).toContainText('This deficiency has reached the server');
   await button(page, 'Understood').tap();
   await expectBlocked(page, LOCATIONS_PER_BAY);
 

@@ -132,7 +132,7 @@ export const common = defineMessages({
       open: 'Abierta',
       repair_scheduled: 'Reparación programada',
       repaired: 'Reparada',
-      dismissed: 'Descartada',
+      dismissed: 'Desestimada',
     },
     role: { inspector: 'Inspector', manager: 'Responsable', admin: 'Administrador' },
     save: 'Guardar',

@@ -53,8 +53,8 @@ export const deficiency = defineMessages({
       },
       and: ' and ',
       instruction: 'Take the load off, keep people away and tell the site manager.',
-      sent: 'This finding has reached the server.',
-      unsent: 'This finding has not reached the server yet. Tell the manager in person.',
+      sent: 'This deficiency has reached the server.',
+      unsent: 'This deficiency has not reached the server yet. Tell the manager in person.',
       understood: 'Understood',
     },
     review: {
@@ -170,10 +170,10 @@ export const deficiency = defineMessages({
       moved: 'Deficiencia movida',
     },
     dismiss: {
-      action: 'Descartar',
-      title: '¿Descartar esta deficiencia?',
+      action: 'Desestimar',
+      title: '¿Desestimar esta deficiencia?',
       message: 'Sale de las deficiencias abiertas y ya no bloquea ninguna ubicación.',
-      reason: 'Motivo del descarte',
+      reason: 'Motivo de la desestimación',
     },
     reopen: {
       action: 'Reabrir',

@@ -35,7 +35,10 @@ export const inspections = defineMessages({
     checkOk: 'Checked – OK',
     checkDeficient: 'Checked – deficient',
     undoCheck: 'Clear this check',
-    toRecheck: { one: '%{count} deficiency to recheck', other: '%{count} deficiencies to recheck' },
+    toRecheck: {
+      one: '%{count} deficiency to re-check',
+      other: '%{count} deficiencies to re-check',
+    },
     restOk: 'Rest of this row OK',
     nextRow: 'Next row',
     swept: {
@@ -43,8 +46,8 @@ export const inspections = defineMessages({
       other: '%{count} bays of row %{code} marked OK.',
     },
     heldBack: {
-      one: '%{count} bay has deficiencies to recheck.',
-      other: '%{count} bays have deficiencies to recheck.',
+      one: '%{count} bay has deficiencies to re-check.',
+      other: '%{count} bays have deficiencies to re-check.',
     },
     complete: 'Complete',
     completeTitle: 'Complete this assessment?',

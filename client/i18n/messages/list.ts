@@ -102,7 +102,7 @@ export const list = defineMessages({
       noMatch: 'Ninguna deficiencia coincide con estos filtros',
       loosen: 'Quite un filtro o cambie la búsqueda.',
       showUnresolved: 'Mostrar las no resueltas',
-      allResolved: 'Todo lo registrado aquí está reparado o descartado.',
+      allResolved: 'Todo lo registrado aquí está reparado o desestimado.',
       showResolved: 'Mostrar las resueltas',
       none: 'Aún no hay deficiencias',
       howToRecord: 'Si encuentra un daño, toque + arriba o un módulo en el plano.',

@@ -109,7 +109,7 @@ export const record = defineMessages({
       description: 'Descripción',
       recommendedAction: 'Acción recomendada',
       status: 'Estado',
-      dismissReason: 'Motivo del descarte',
+      dismissReason: 'Motivo de la desestimación',
       repairPhoto: 'Fotos de la reparación',
       bayId: 'Módulo',
     },

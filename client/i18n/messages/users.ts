@@ -84,7 +84,7 @@ export const users = defineMessages({
     role: 'Rol',
     roleMeaning: {
       inspector: 'Registra deficiencias y realiza evaluaciones, solo en los centros asignados.',
-      manager: 'Ve todos los centros. Además edita capacidades y descarta o reabre deficiencias.',
+      manager: 'Ve todos los centros. Además edita capacidades y desestima o reabre deficiencias.',
       admin: 'Hace todo lo que hace un responsable y gestiona centros, planos y usuarios.',
     },
     sites: 'Centros',
