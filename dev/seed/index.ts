@@ -1,4 +1,6 @@
+import { addHours } from 'date-fns/addHours';
 import { millisecondsInDay } from 'date-fns/constants';
+import { startOfDay } from 'date-fns/startOfDay';
 import { randomUUID } from 'node:crypto';
 import pLimit from 'p-limit';
 
@@ -17,6 +19,7 @@ import type { Person, Visit } from './story';
 import { WAREHOUSES } from './warehouses';
 
 const PHOTOS_AT_ONCE = 4;
+const SHIFT_START_HOUR = 8;
 
 /** Fills an empty database through the services that real devices use. */
 export async function seed(context: ServerContext): Promise<void> {
@@ -58,12 +61,13 @@ async function createAccounts(
 }
 
 async function pushVisit({ db, now }: ServerContext, actor: User, visit: Visit): Promise<void> {
+  const lastShiftStart = addHours(startOfDay(addHours(now(), -SHIFT_START_HOUR)), SHIFT_START_HOUR);
   for (let start = 0; start < visit.operations.length; start += MAX_OPERATIONS_PER_PUSH) {
     const results = await push(db, {
       operations: visit.operations.slice(start, start + MAX_OPERATIONS_PER_PUSH),
       actor,
       deviceId: `${visit.by}'s tablet`,
-      now: Math.round(now().getTime() - visit.daysAgo * millisecondsInDay),
+      now: Math.round(lastShiftStart.getTime() - visit.daysAgo * millisecondsInDay),
       clockOffsetMs: 0,
       withRecords: false,
     });
