@@ -44,10 +44,15 @@ export function Field({ label, hint, error, accessory, style, children }: Props)
 }
 
 /** The outlined box that text and picker fields share. */
-export function fieldBox(colors: Palette, error?: string | null): StyleProp<ViewStyle> {
+export function fieldBox(
+  colors: Palette,
+  error?: string | null,
+  isFocused = false,
+): StyleProp<ViewStyle> {
   return [
     styles.box,
     { backgroundColor: colors.card, borderColor: error ? colors.high : colors.fieldBorder },
+    isFocused && [styles.ring, { outlineColor: error ? colors.high : colors.primaryText }],
   ];
 }
 
@@ -55,6 +60,7 @@ const styles = StyleSheet.create({
   field: { gap: Spacing.xs },
   heading: { flexDirection: 'row', alignItems: 'flex-end', gap: Spacing.sm },
   label: { flex: 1 },
+  ring: { outlineStyle: 'solid', outlineWidth: 2, outlineOffset: -1 },
   box: {
     minHeight: Sizes.field,
     flexDirection: 'row',

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import {
   StyleSheet,
   TextInput,
@@ -8,7 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-import { Fonts, Radius, Sizes, Spacing, Typography } from '@/constants/theme';
+import { Fonts, Sizes, Spacing, Typography } from '@/constants/theme';
 import { useI18n } from '@/hooks/useI18n';
 import { useTheme } from '@/hooks/useTheme';
 
@@ -16,7 +16,7 @@ import { fieldBox } from './Field';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 
-interface Props extends Omit<TextInputProps, 'style'> {
+interface Props extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
   /** The placeholder, and what a screen reader says. */
   label: string;
   value: string;
@@ -27,8 +27,9 @@ interface Props extends Omit<TextInputProps, 'style'> {
 export function SearchField({ label, style, ...input }: Props): ReactElement {
   const { colors, scheme } = useTheme();
   const { t } = useI18n();
+  const [isFocused, setIsFocused] = useState(false);
   return (
-    <View style={[fieldBox(colors), style]}>
+    <View style={[fieldBox(colors, null, isFocused), style]}>
       <View style={styles.icon}>
         <Icon name="search" color="textSecondary" />
       </View>
@@ -42,6 +43,8 @@ export function SearchField({ label, style, ...input }: Props): ReactElement {
         autoCorrect={false}
         enterKeyHint="search"
         {...input}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
         style={[styles.input, { color: colors.text }]}
       />
       {input.value !== '' && (
@@ -62,7 +65,8 @@ const styles = StyleSheet.create({
     minWidth: 0,
     alignSelf: 'stretch',
     paddingLeft: Sizes.target,
-    borderRadius: Radius.field,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
     fontFamily: Fonts.regular,
     fontSize: Typography.body.fontSize,
   },

@@ -27,11 +27,10 @@ export function TextField({
 }: Props): ReactElement {
   const { colors, scheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
-  const ring = [styles.ring, { outlineColor: error ? colors.high : colors.primaryText }];
   const counter = limit !== undefined && <Counter text={input.value} limit={limit} />;
   return (
     <Field label={label} hint={hint} error={error} style={style} accessory={counter}>
-      <View style={[fieldBox(colors, error), isFocused && ring]}>
+      <View style={fieldBox(colors, error, isFocused)}>
         <TextInput
           aria-label={label}
           aria-invalid={!!error}
@@ -69,7 +68,6 @@ function Counter({ text, limit }: { text: string; limit: number }): ReactElement
 }
 
 const styles = StyleSheet.create({
-  ring: { outlineStyle: 'solid', outlineWidth: 2, outlineOffset: -1 },
   input: {
     flex: 1,
     minWidth: 0,

@@ -82,7 +82,7 @@ const styles = StyleSheet.create({
   rail: { flex: 1, paddingTop: Spacing.sm, borderRightWidth: 1 },
   corner: { height: Sizes.band, alignItems: 'center', justifyContent: 'center' },
   tab: { alignItems: 'center', justifyContent: 'center', gap: 2 },
-  barTab: { flex: 1, paddingVertical: Spacing.xs },
+  barTab: { flexGrow: 1, flexShrink: 1, paddingVertical: Spacing.xs },
   railTab: { width: 100, height: 78, flexShrink: 1 },
   pill: {
     width: Sizes.gloveTarget,

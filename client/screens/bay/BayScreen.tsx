@@ -1,9 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
-import { Button } from '@/components/Button';
+import { BandButton } from '@/components/BandButton';
 import { EmptyState } from '@/components/EmptyState';
-import { IconButton } from '@/components/IconButton';
-import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { useI18n } from '@/hooks/useI18n';
 import { SiteScreen } from '@/navigation/SiteScreen';
 import { useBay } from '@/store/bays';
@@ -14,7 +12,6 @@ import { BayPicker } from './BayPicker';
 
 export function BayScreen({ navigation, route: { params } }: RootScreenProps<'Bay'>): ReactElement {
   const { t } = useI18n();
-  const isPhone = useBreakpoint() === 'phone';
   const view = useBay(params.siteId, params.bayId);
   const [isPicking, setPicking] = useState(false);
   const jump = { label: t('bay.jump'), icon: 'search', onPress: () => setPicking(true) } as const;
@@ -28,14 +25,7 @@ export function BayScreen({ navigation, route: { params } }: RootScreenProps<'Ba
   return (
     <SiteScreen
       title={view ? t('bay.title', { code: view.code }) : t('bay.missing.title')}
-      actions={
-        view &&
-        (isPhone ? (
-          <IconButton variant="band" {...jump} />
-        ) : (
-          <Button compact variant="band" {...jump} />
-        ))
-      }
+      actions={view && <BandButton {...jump} />}
     >
       {view ? (
         <BayDetail

@@ -4,9 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
-import { Spacing } from '@/constants/theme';
+import { Radius, Spacing } from '@/constants/theme';
 import { useI18n } from '@/hooks/useI18n';
 import { useNow } from '@/hooks/useNow';
+import { useTheme } from '@/hooks/useTheme';
 import { useAppSelector } from '@/store/hooks';
 import { selectUnsentFindingIds } from '@/store/unsent';
 import { placeCode, placeOfFinding } from '@shared/rules/layout';
@@ -32,6 +33,7 @@ export const FindingRow = memo(function FindingRow({
   onPress,
 }: Props): ReactElement {
   const { t, format } = useI18n();
+  const { colors } = useTheme();
   const now = useNow();
   const isUnsent = useAppSelector((state) => selectUnsentFindingIds(state).has(finding.id));
   const code = placeCode(rowCode, placeOfFinding(finding));
@@ -53,11 +55,12 @@ export const FindingRow = memo(function FindingRow({
             <View
               role="img"
               aria-label={t(isUnsent ? 'deficiency.notSynced' : 'deficiency.synced')}
+              style={[styles.syncMark, isUnsent && { backgroundColor: colors.offline }]}
             >
               <Icon
                 name={isUnsent ? 'upload-cloud' : 'cloud'}
                 size={18}
-                color={isUnsent ? 'mediumText' : 'textSecondary'}
+                color={isUnsent ? 'onOffline' : 'textSecondary'}
               />
             </View>
           </View>
@@ -80,4 +83,5 @@ const styles = StyleSheet.create({
   facts: { flex: 1, gap: Spacing.xs },
   line: { flexDirection: 'row', alignItems: 'center', gap: Spacing.sm },
   fill: { flex: 1 },
+  syncMark: { paddingHorizontal: Spacing.xs, paddingVertical: 2, borderRadius: Radius.pill },
 });

@@ -85,8 +85,8 @@ function Fact({ label, value }: { label: string; value: string | null }): ReactE
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'flex-start', gap: Spacing.sm },
-  titles: { flex: 1 },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: Spacing.sm },
+  titles: { flexGrow: 1, flexBasis: 150 },
   facts: { flexDirection: 'row', flexWrap: 'wrap', rowGap: Spacing.md, columnGap: Spacing.xxl },
   fact: { maxWidth: '100%' },
 });

@@ -1,10 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
-import { Button } from '@/components/Button';
-import { IconButton } from '@/components/IconButton';
+import { BandButton } from '@/components/BandButton';
 import { useSiteId } from '@/context/SiteContext';
-import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { useI18n } from '@/hooks/useI18n';
 import { BayPicker } from '@/screens/bay/BayPicker';
 import type { RootNavigation } from '@/types/routes';
@@ -15,13 +13,6 @@ export function RecordButton(): ReactElement {
   const siteId = useSiteId();
   const { t } = useI18n();
   const [isPicking, setIsPicking] = useState(false);
-  const isPhone = useBreakpoint() === 'phone';
-  const opener = {
-    variant: 'band',
-    icon: 'plus',
-    label: t('list.record'),
-    onPress: () => setIsPicking(true),
-  } as const;
 
   const handlePick = (bayId: string): void => {
     setIsPicking(false);
@@ -30,7 +21,7 @@ export function RecordButton(): ReactElement {
 
   return (
     <>
-      {isPhone ? <IconButton {...opener} /> : <Button compact {...opener} />}
+      <BandButton icon="plus" label={t('list.record')} onPress={() => setIsPicking(true)} />
       {isPicking && (
         <BayPicker
           siteId={siteId}

@@ -17,6 +17,7 @@ export function DiscardDraftButton({ form }: { form: FindingForm }): ReactElemen
         variant="band"
         icon="trash-2"
         label={t('record.draft.discard')}
+        disabled={form.phase === 'untouched'}
         onPress={() => setAsking(true)}
       />
       <DiscardDialog

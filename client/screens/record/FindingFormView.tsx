@@ -133,7 +133,7 @@ export function FindingFormView({
         <SiteScreen
           title={t(`navigation.screen.${finding ? 'Edit' : 'Record'}Deficiency`)}
           subtitle={subjectText(t, row, bayId)}
-          actions={form.phase !== 'untouched' && <DiscardDraftButton form={form} />}
+          actions={<DiscardDraftButton form={form} />}
         >
           <TwoPane
             main="right"

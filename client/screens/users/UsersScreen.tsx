@@ -1,15 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Button } from '@/components/Button';
+import { BandButton } from '@/components/BandButton';
 import { EmptyState } from '@/components/EmptyState';
 import { ErrorState } from '@/components/ErrorState';
-import { IconButton } from '@/components/IconButton';
 import { LoadingState } from '@/components/LoadingState';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { Spacing } from '@/constants/theme';
-import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { useI18n } from '@/hooks/useI18n';
 import { describeProblem } from '@/i18n/describeProblem';
 import { useAppSelector } from '@/store/hooks';
@@ -24,7 +22,6 @@ import { useUsers } from './useUsers';
 export function UsersScreen({ navigation }: RootScreenProps<'Users'>): ReactElement {
   const { t } = useI18n();
   const isOffline = useAppSelector(selectIsOffline);
-  const InviteButton = useBreakpoint() === 'phone' ? IconButton : Button;
   const { users, failure, reload, put } = useUsers();
   const [form, setForm] = useState<{ user?: User }>();
   const offline = { title: t('users.offlineTitle'), message: t('users.offlineMessage') };
@@ -47,7 +44,7 @@ export function UsersScreen({ navigation }: RootScreenProps<'Users'>): ReactElem
       onBack={navigation.goBack}
       actions={
         users && (
-          <InviteButton
+          <BandButton
             variant="band"
             icon="user-plus"
             label={t('users.invite')}
