@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, useCallback, useDeferredValue, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { TwoPane } from '@/components/TwoPane';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
@@ -59,7 +60,11 @@ function FilteredFindings(): ReactElement {
       )}
     </>
   );
-  const detail = detailId && <Detail key={detailId} siteId={siteId} deficiencyId={detailId} />;
+  const detail = detailId && (
+    <View style={[styles.detail, detailId !== selectedId && styles.outgoing]}>
+      <Detail key={detailId} siteId={siteId} deficiencyId={detailId} />
+    </View>
+  );
 
   return (
     <>
@@ -69,3 +74,9 @@ function FilteredFindings(): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  detail: { flex: 1 },
+  // A quick tap that is meant for the next finding must not change this one.
+  outgoing: { pointerEvents: 'none' },
+});
