@@ -6,4 +6,7 @@ const config = getDefaultConfig(__dirname);
 // The web bundle has the app config compiled in, and Metro's cache does not notice it change.
 config.cacheVersion = JSON.stringify(getConfig(__dirname, { isPublicConfig: true }).exp);
 
+// Or each uploaded photo and test result would refresh the running app.
+config.resolver.blockList.push(/[\\/](\.data|test-results)[\\/]/);
+
 module.exports = config;
