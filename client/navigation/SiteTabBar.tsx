@@ -83,7 +83,8 @@ const styles = StyleSheet.create({
   corner: { height: Sizes.band, alignItems: 'center', justifyContent: 'center' },
   tab: { alignItems: 'center', justifyContent: 'center', gap: 2 },
   barTab: { flexGrow: 1, flexShrink: 1, paddingVertical: Spacing.xs },
-  railTab: { width: 100, height: 78, flexShrink: 1 },
+  // 100 with the rail's border: whole pixels at common densities, so the band shows no seam.
+  railTab: { width: 99, height: 78, flexShrink: 1 },
   pill: {
     width: Sizes.gloveTarget,
     height: 32,
