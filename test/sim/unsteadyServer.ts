@@ -4,6 +4,7 @@ import { setTimeout } from 'node:timers/promises';
 import { createApp } from '../../server/app';
 import { openDatabase } from '../../server/db/connection';
 import { listen, stopListening } from '../../server/lib/listen';
+import { findSiteHead } from '../../server/services/sites';
 import { fakeClock } from '../support/fakeClock';
 import { startTestServer } from '../support/testServer';
 
@@ -47,6 +48,7 @@ export async function startUnsteadyServer() {
     steady,
     clock: fakeClock(),
     url: `http://127.0.0.1:${await listen(http)}`,
+    changeCountOf: async (siteId) => (await findSiteHead(steady.db, siteId)).changeCount,
     /** The request's transaction, if it has one, dies with the server. */
     async restartDuring(request) {
       await withCommitStep((client) => client.end(), request);

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { createHash } from 'node:crypto';
 
 /** Keeps what users saved and what the server answered, for the checks at the end. */
-export function createWitness(readServer) {
+export function createWitness(readChangeCount) {
   const trace = createHash('sha256');
   const witness = {
     /** By operation id: the operation, its `save`, and the `finding` that its author saw. */
@@ -37,9 +37,9 @@ export function createWitness(readServer) {
       const isReplay =
         message.path === '/sync/push' &&
         JSON.parse(message.init.body).every(({ id }) => witness.accepted.has(id));
-      const before = isReplay && (await readServer());
+      const before = isReplay && (await readChangeCount());
       const reply = await witness.note(message, await exchange());
-      if (isReplay) assert.deepEqual(await readServer(), before, 'A replay changed the site');
+      if (isReplay) assert.equal(await readChangeCount(), before, 'A replay changed the site');
       return reply;
     },
   };
