@@ -43,7 +43,7 @@ export const capacity = defineMessages({
     },
   },
   fr: {
-    search: 'Rechercher un code, comme A-03-2',
+    search: 'Code, par ex. A-03-2',
     location: 'Emplacement',
     rated: 'Capacité nominale',
     declared: 'Charge déclarée',
@@ -86,7 +86,7 @@ export const capacity = defineMessages({
     },
   },
   es: {
-    search: 'Buscar por código, como A-03-2',
+    search: 'Código, como A-03-2',
     location: 'Ubicación',
     rated: 'Capacidad nominal',
     declared: 'Carga declarada',

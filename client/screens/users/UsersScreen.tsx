@@ -44,12 +44,7 @@ export function UsersScreen({ navigation }: RootScreenProps<'Users'>): ReactElem
       onBack={navigation.goBack}
       actions={
         users && (
-          <BandButton
-            variant="band"
-            icon="user-plus"
-            label={t('users.invite')}
-            onPress={() => setForm({})}
-          />
+          <BandButton icon="user-plus" label={t('users.invite')} onPress={() => setForm({})} />
         )
       }
     >
