@@ -50,6 +50,7 @@ const config: ExpoConfig = {
     ],
   },
   web: { output: 'single', favicon: './public/icons/192.png' },
+  experiments: { reactCompiler: true },
   plugins: [
     [
       'expo-camera',

@@ -9,4 +9,9 @@ config.cacheVersion = JSON.stringify(getConfig(__dirname, { isPublicConfig: true
 // Or each uploaded photo and test result would refresh the running app.
 config.resolver.blockList.push(/[\\/](\.data|test-results)[\\/]/);
 
+// A module runs when it is first used, so that the app starts without running every screen's code.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 module.exports = config;

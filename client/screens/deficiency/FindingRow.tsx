@@ -69,7 +69,7 @@ export const FindingRow = memo(function FindingRow({
               {finding.description}
             </Text>
             <Text variant="label" color="textSecondary">
-              {format.relative(finding.createdAt)}
+              {format.relative(finding.createdAt, now)}
             </Text>
           </View>
         </View>
