@@ -31,5 +31,6 @@ export function createTranslate(
       return typeof value === 'number' ? formatNumber(value) : value;
     });
 
-  return (key, values) => i18n.t(key, values);
+  const fixedTexts: Record<string, string> = {};
+  return (key, values) => (values ? i18n.t(key, values) : (fixedTexts[key] ??= i18n.t(key)));
 }
