@@ -33,5 +33,9 @@ export function Scene({ children }: PropsWithChildren): ReactElement {
 const styles = StyleSheet.create({
   scene: { flex: 1 },
   // A browser would otherwise let the Tab key and find-in-page reach a covered tab.
-  covered: { pointerEvents: 'none', ...Platform.select({ web: { visibility: 'hidden' } }) },
+  // It would also restyle all of it on the way out, and again on the way back.
+  covered: {
+    pointerEvents: 'none',
+    ...Platform.select({ web: { visibility: 'hidden', contentVisibility: 'hidden' } }),
+  },
 });
