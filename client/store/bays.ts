@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { shallowEqual } from 'react-redux';
 
 import { rowSafety } from '@shared/rules/blocking';
 import { viewBayLocations, type LocationView } from '@shared/rules/capacity';
@@ -38,7 +39,12 @@ export interface BayView {
 
 const rankOf = (finding: Finding): number => PRIORITIES.indexOf(effectivePriority(finding));
 
-function viewBay(row: RackRow, content: RowContent, bayId: string): BayView | undefined {
+function viewBay(
+  row: RackRow,
+  content: RowContent,
+  bayId: string,
+  locations: LocationView[],
+): BayView | undefined {
   const shape = { row, bays: content.bays };
   const bay = bayIndexOf(bayId);
   if (bayId !== bayIdOf(row.id, bay) || !hasPlace(shape, placeOf(bayId))) return undefined;
@@ -52,11 +58,21 @@ function viewBay(row: RackRow, content: RowContent, bayId: string): BayView | un
     code: bayCode(row.code, bay),
     version: content.bays.get(bay)?.version ?? 0,
     levelCount: levelCountOf(shape, bay),
-    locations: viewBayLocations(row, content, bay),
+    locations,
     unresolved: findings.filter(isUnresolved),
     closed: findings.filter((finding) => !isUnresolved(finding)),
     blockedBy: rowSafety(content.findings).blockedBy.get(bay),
   };
+}
+
+function selectBayLocations(state: RootState, siteId: string, bayId: string): LocationView[] {
+  const data = selectSiteData(state, siteId);
+  const row = data && rowOf(data, bayId);
+  return row ? viewBayLocations(row, contentOf(data, bayId), bayIndexOf(bayId)) : [];
+}
+
+function areAlike(some: LocationView[], others: LocationView[]): boolean {
+  return some.length === others.length && some.every((one, at) => shallowEqual(one, others[at]));
 }
 
 /** Undefined for a bay that the site does not have, or no longer has. */
@@ -69,5 +85,10 @@ export function useBay(siteId: string, bayId: string): BayView | undefined {
     const data = selectSiteData(state, siteId);
     return data && contentOf(data, bayId);
   });
-  return useMemo(() => row && content && viewBay(row, content, bayId), [row, content, bayId]);
+  // Most findings change no location, and the drawing is then left as it is.
+  const locations = useAppSelector((state) => selectBayLocations(state, siteId, bayId), areAlike);
+  return useMemo(
+    () => row && content && viewBay(row, content, bayId, locations),
+    [row, content, bayId, locations],
+  );
 }

@@ -35,9 +35,14 @@ export function BayElevation({ siteId, bayId, selected, onPressPart }: Props): R
   const { t } = useI18n();
   const view = useBay(siteId, bayId);
   const [width, setWidth] = useState(0);
+  const levelCount = view?.levelCount;
+  const positionCount = view?.row.positionCount;
   const rack = useMemo(
-    () => view && measureElevation(width || WIDEST, view.levelCount, view.row.positionCount),
-    [view, width],
+    () =>
+      levelCount && positionCount
+        ? measureElevation(width || WIDEST, levelCount, positionCount)
+        : undefined,
+    [width, levelCount, positionCount],
   );
 
   return (
@@ -54,13 +59,7 @@ export function BayElevation({ siteId, bayId, selected, onPressPart }: Props): R
             {selected && <SelectionRing rack={rack} part={selected} />}
             <FindingMarkers rack={rack} findings={view.unresolved} />
           </View>
-          {partTargets(rack).map((target) => (
-            <PartButton
-              key={target.componentType + target.componentPosition}
-              target={target}
-              onPress={onPressPart}
-            />
-          ))}
+          <PartButtons rack={rack} onPress={onPressPart} />
         </>
       )}
     </View>
@@ -70,6 +69,23 @@ export function BayElevation({ siteId, bayId, selected, onPressPart }: Props): R
 interface PartButtonProps {
   target: PartTarget;
   onPress: (part: RackPart) => void;
+}
+
+function PartButtons({
+  rack,
+  onPress,
+}: Pick<PartButtonProps, 'onPress'> & { rack: Elevation }): ReactElement {
+  return (
+    <>
+      {partTargets(rack).map((target) => (
+        <PartButton
+          key={target.componentType + target.componentPosition}
+          target={target}
+          onPress={onPress}
+        />
+      ))}
+    </>
+  );
 }
 
 function PartButton({ target: { area, ...part }, onPress }: PartButtonProps): ReactElement {

@@ -9,6 +9,7 @@ import type { RootScreenProps } from '@/types/routes';
 
 import { BayDetail } from './BayDetail';
 import { BayPicker } from './BayPicker';
+import type { RackPart } from './elevationGeometry';
 
 export function BayScreen({ navigation, route: { params } }: RootScreenProps<'Bay'>): ReactElement {
   const { t } = useI18n();
@@ -21,6 +22,8 @@ export function BayScreen({ navigation, route: { params } }: RootScreenProps<'Ba
     setPicking(false);
     navigation.setParams({ bayId });
   };
+  const record = (part?: RackPart): void =>
+    navigation.navigate('RecordDeficiency', { ...params, ...part });
 
   return (
     <SiteScreen
@@ -32,7 +35,7 @@ export function BayScreen({ navigation, route: { params } }: RootScreenProps<'Ba
           view={view}
           inspectionId={params.inspectionId}
           onWalk={walkTo}
-          onRecord={(part) => navigation.navigate('RecordDeficiency', { ...params, ...part })}
+          onRecord={record}
         />
       ) : (
         <EmptyState

@@ -15,7 +15,7 @@ import type { BayView } from '@/store/bays';
 import { effectivePriority } from '@shared/rules/lifecycle';
 import { formatPosition, type ComponentPosition } from '@shared/rules/position';
 import { POSITION_PARTS } from '@shared/rules/positionParts';
-import { COMPONENT_TYPES, type ComponentType } from '@shared/schema/deficiency';
+import { COMPONENT_TYPES, type ComponentType, type Priority } from '@shared/schema/deficiency';
 
 import { countTo, SIDES, type RackPart } from './elevationGeometry';
 
@@ -30,28 +30,44 @@ function mainPositions(componentType: ComponentType, levelCount: number): Compon
   return componentType === 'beam' ? countTo(levelCount).map((level) => ({ level })) : [];
 }
 
-export function ComponentList(props: Props): ReactElement {
+export function ComponentList({ view, onPressPart }: Props): ReactElement {
   const { t } = useI18n();
   return (
     <Card title={t('bay.components')}>
       <View role="group" aria-label={t('bay.components')}>
-        {COMPONENT_TYPES.map((componentType) => (
-          <ComponentLine key={componentType} componentType={componentType} {...props} />
-        ))}
+        {COMPONENT_TYPES.map((componentType) => {
+          const worst = view.unresolved.find((finding) => finding.componentType === componentType);
+          return (
+            <ComponentLine
+              key={componentType}
+              componentType={componentType}
+              levelCount={view.levelCount}
+              priority={worst && effectivePriority(worst)}
+              onPressPart={onPressPart}
+            />
+          );
+        })}
       </View>
     </Card>
   );
 }
 
+interface LineProps extends Pick<Props, 'onPressPart'> {
+  componentType: ComponentType;
+  levelCount: number;
+  /** That of its worst unresolved finding. */
+  priority: Priority | undefined;
+}
+
 function ComponentLine({
   componentType,
-  view,
+  levelCount,
+  priority,
   onPressPart,
-}: Props & { componentType: ComponentType }): ReactElement {
+}: LineProps): ReactElement {
   const { t } = useI18n();
   const { colors } = useTheme();
-  const worst = view.unresolved.find((finding) => finding.componentType === componentType);
-  const positions = mainPositions(componentType, view.levelCount);
+  const positions = mainPositions(componentType, levelCount);
 
   return (
     <View style={[styles.line, { borderColor: colors.hairline }]}>
@@ -61,7 +77,7 @@ function ComponentLine({
       >
         <View style={styles.words}>
           <Text variant="cardTitle">{t(`common.component.${componentType}`)}</Text>
-          {worst && <PriorityBadge priority={effectivePriority(worst)} />}
+          {priority && <PriorityBadge priority={priority} />}
         </View>
         {positions.length === 0 && <Icon name="chevron-right" color="textSecondary" />}
       </Touchable>

@@ -21,7 +21,7 @@ import { useI18n } from '@/hooks/useI18n';
 import { SiteScreen } from '@/navigation/SiteScreen';
 import { ElevationPane } from '@/screens/deficiency/ElevationPane';
 import { selectCurrentForm, type FindingForm } from '@/store/findingForms';
-import { editForm } from '@/store/formEditing';
+import { acceptsInput, editForm } from '@/store/formEditing';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import type { Finding } from '@shared/rules/siteData';
 import type { PhotoKind } from '@shared/schema/deficiency';
@@ -57,7 +57,12 @@ export function FindingFormView({
   const { t } = useI18n();
   const dispatch = useAppDispatch();
   const form = useAppSelector((state) => selectCurrentForm(state, opened));
-  const reading = readForm(t, form, finding);
+  // The fields take no input during a Save, so they are not rendered again for each of its steps.
+  const entered = useAppSelector(
+    (state) => selectCurrentForm(state, opened),
+    (before, now) => before === now || !acceptsInput(now),
+  );
+  const reading = readForm(t, entered, finding);
   const saving = useFormSaving({ ...reading, form, finding }, inspectionId);
   const [cameraKind, setCameraKind] = useState<PhotoKind | null>(null);
   const wantsAnother = useRef(false);
@@ -66,10 +71,11 @@ export function FindingFormView({
     (edits) => void dispatch(editForm(opened, edits)),
     [dispatch, opened],
   );
+  const showsErrors = saving.wasTried && !reading.fields;
   const open: OpenForm = {
     ...reading,
-    errors: saving.wasTried ? reading.errors : {},
-    form,
+    errors: showsErrors ? reading.errors : {},
+    form: entered,
     finding,
     row,
     bayId,
@@ -164,6 +170,7 @@ export function FindingFormView({
       {cameraKind && (
         <View style={StyleSheet.absoluteFill}>
           <Camera
+            form={form}
             kind={cameraKind}
             subject={subjectText(t, row, bayId, reading.entries)}
             saveButton={reading.fields && saveButton}
