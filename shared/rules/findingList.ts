@@ -10,14 +10,6 @@ import { foldText } from './text';
 export const SORTS = ['priority', 'newest', 'walking'] as const;
 export type Sort = (typeof SORTS)[number];
 
-interface ListKeys {
-  text: string;
-  place: Place;
-  createdAt: number;
-  /** 0 for an unresolved High. Every resolved finding comes after the unresolved Lows. */
-  urgency: number;
-}
-
 export interface ListedFinding extends Filterable {
   keys: ListKeys;
 }
@@ -27,14 +19,30 @@ export function searchable(text: string): string {
   return foldText(text).replace(/’/g, "'");
 }
 
-const keysOf = memoByIdentity((finding: Finding): ListKeys => ({
-  text: searchable(`${finding.description}\n${finding.recommendedAction}`),
-  place: placeOfFinding(finding),
-  createdAt: Date.parse(finding.createdAt),
-  urgency:
-    PRIORITIES.indexOf(effectivePriority(finding)) +
-    (isUnresolved(finding) ? 0 : PRIORITIES.length),
-}));
+class ListKeys {
+  readonly place: Place;
+  readonly createdAt: number;
+  /** 0 for an unresolved High. Every resolved finding comes after the unresolved Lows. */
+  readonly urgency: number;
+  private folded: string | undefined;
+
+  constructor(private readonly finding: Finding) {
+    this.place = placeOfFinding(finding);
+    this.createdAt = Date.parse(finding.createdAt);
+    this.urgency =
+      PRIORITIES.indexOf(effectivePriority(finding)) +
+      (isUnresolved(finding) ? 0 : PRIORITIES.length);
+  }
+
+  /** Only a search needs it, so the list opens without. */
+  get text(): string {
+    return (this.folded ??= searchable(
+      `${this.finding.description}\n${this.finding.recommendedAction}`,
+    ));
+  }
+}
+
+const keysOf = memoByIdentity((finding: Finding) => new ListKeys(finding));
 
 const walkRow = memoByIdentity((entries: Filterable[]): ListedFinding[] =>
   entries
