@@ -46,7 +46,6 @@ export const bayFields = z.object({
   levelCount: count(LIMITS.levelCount).nullable(),
   ratedCapacityKg: rating,
 });
-export type BayFields = z.infer<typeof bayFields>;
 
 export const baySchema = synced.extend({
   ...bayFields.shape,

@@ -8,6 +8,7 @@ import { Text } from '@/components/Text';
 import { Spacing } from '@/constants/theme';
 import { useI18n } from '@/hooks/useI18n';
 import { CAPACITY_TONES, CapacityBadges } from '@/screens/capacity/CapacityBadges';
+import { weightTexts } from '@/screens/capacity/weightTexts';
 import type { BayView } from '@/store/bays';
 import { useAppSelector } from '@/store/hooks';
 import { selectCan } from '@/store/selectors';
@@ -56,13 +57,10 @@ function LocationLine({
   location,
   onEdit,
 }: Pick<Props, 'onEdit'> & { location: LocationView }): ReactElement {
-  const { t, format } = useI18n();
-  const { id, code, ratedCapacityKg: rated, declaredLoadKg: load, utilization } = location;
-  const weights = [
-    rated !== null && t('capacity.ratedValue', { weight: format.kg(rated) }),
-    load !== null && t('capacity.declaredValue', { weight: format.kg(load) }),
-    utilization !== null && format.percent(utilization),
-  ].filter(Boolean);
+  const locale = useI18n();
+  const { id, code, utilization } = location;
+  const weights = weightTexts(locale, location);
+  if (utilization !== null) weights.push(locale.format.percent(utilization));
 
   return (
     <ListRow

@@ -13,6 +13,7 @@ import type { RowContent } from '@shared/rules/siteData';
 import type { RackRow } from '@shared/schema/layout';
 
 import { CAPACITY_TONES, CapacityBadges } from './CapacityBadges';
+import { weightTexts } from './weightTexts';
 
 const NO_VALUE = '–';
 const PENCIL_SIZE = 18;
@@ -97,12 +98,10 @@ function Cells({ location }: { location: LocationView }): ReactElement {
 }
 
 function Lines({ location }: { location: LocationView }): ReactElement {
-  const { t, format } = useI18n();
-  const { code, ratedCapacityKg: rated, declaredLoadKg: load, utilization } = location;
-  const weights = [
-    rated !== null && t('capacity.ratedValue', { weight: format.kg(rated) }),
-    load !== null && t('capacity.declaredValue', { weight: format.kg(load) }),
-  ].filter(Boolean);
+  const locale = useI18n();
+  const { format } = locale;
+  const { code, utilization } = location;
+  const weights = weightTexts(locale, location);
   return (
     <View style={styles.lines}>
       <View style={styles.line}>
