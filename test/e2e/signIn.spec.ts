@@ -124,3 +124,17 @@ test('storage that cannot be read is left alone, and opens on a retry', async ({
   await page.getByRole('button', { name: 'Try again' }).click();
   await expect(siteCard(page, site.name)).toContainText('Available offline');
 });
+
+test('a browser that wrongly says it is offline still signs in and syncs', async ({
+  org,
+  device,
+}) => {
+  const site = await org.addSite();
+  const tablet = await device(null);
+  await tablet.context.addInitScript(() =>
+    Object.defineProperty(navigator, 'onLine', { value: false }),
+  );
+  await tablet.page.reload();
+  await tablet.signIn(org.admin);
+  await expect(tablet.page.getByText(site.name)).toBeVisible();
+});

@@ -5,7 +5,7 @@ import type { EngineAdapters, PlatformFeatures } from '@/types/adapters';
 import { commonAdapters, configuredServerUrl } from '../commonAdapters';
 import { createSsoBrowser } from '../ssoBrowser';
 import { chooseImageFiles } from './chooseImageFiles';
-import { connectivity } from './connectivity';
+import { createConnectivity } from './connectivity';
 import { createImages } from './images';
 import { createPhotoFiles } from './photoFiles';
 import { prepareCamera } from './prepareCamera';
@@ -18,14 +18,15 @@ export function createBrowserFeatures(): PlatformFeatures {
 }
 
 export function createBrowserAdapters(): EngineAdapters {
+  const serverUrl = configuredServerUrl() ?? window.location.origin;
   return {
     ...commonAdapters,
-    serverUrl: configuredServerUrl() ?? window.location.origin,
+    serverUrl,
     fetch: (url, init) => window.fetch(url, init),
     secrets: createSecrets(),
     photoFiles: createPhotoFiles(),
     images: createImages(),
-    connectivity,
+    connectivity: createConnectivity(serverUrl),
     ssoBrowser: createSsoBrowser(createURL('app/sso')),
   };
 }
