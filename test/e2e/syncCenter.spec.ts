@@ -217,12 +217,13 @@ for (const colorScheme of ['light', 'dark']) {
       { description: 'Bent 9 mm', priority: 'low' },
       { description: 'Scratched', priority: 'high' },
     );
+    const idle = await device(await org.invite('inspector'), { colorScheme });
+    await openSyncCenter(idle.page);
+    await expect(shown(idle.page, 'Nothing to send')).toBeVisible();
+    await expectAccessible(idle.page);
+
     const tablet = await device(manager, { colorScheme });
     const { page } = tablet;
-    await openSyncCenter(page);
-    await expect(shown(page, 'Nothing to send')).toBeVisible();
-    await expectAccessible(page);
-
     await page.goto(`/app/sites/${site.id}/dashboard`);
     await openSyncCenter(page);
     await expect(conflicts(page)).toHaveCount(2);
