@@ -1,5 +1,5 @@
 import { expect, expectAccessible, test } from './support';
-import { bayBox, bayCentre, expectBayColour, floorBox, swipe, tapBay } from './support/plan';
+import { bayBox, bayCentre, expectBayColour, getFloorBox, swipe, tapBay } from './support/plan';
 
 const ROWS = [{}, {}, { x: 20, y: 2, rotationDeg: 90 }];
 
@@ -56,21 +56,23 @@ test('a pan moves the plan and opens nothing, and a tap then opens the bay', asy
   await expectBayColour(page, org, 'B-04', 'low');
   await expect(page).toHaveURL(/layout$/);
 
-  const panned = await floorBox(page);
+  const panned = await getFloorBox(page);
   await tapBay(page, org, 'C-02');
   await expect(bayHeading(page, 'C-02')).toBeVisible();
   await page.goBack();
-  expect(await floorBox(page)).toEqual(panned);
+  expect(await getFloorBox(page)).toEqual(panned);
 });
 
 test('a pinch zooms about the fingers', async ({ org, device }) => {
   const page = await openLayout({ org, device });
-  const before = await floorBox(page);
+  const before = await getFloorBox(page);
   const { x, y } = await bayCentre(page, org, 'B-03');
   const finger = (side) => [60, 150].map((spread) => ({ x: x + side * spread, y }));
   await swipe(page, finger(-1), finger(1));
 
-  await expect.poll(async () => (await floorBox(page)).width).toBeGreaterThan(before.width * 1.4);
+  await expect
+    .poll(async () => (await getFloorBox(page)).width)
+    .toBeGreaterThan(before.width * 1.4);
   const after = await bayCentre(page, org, 'B-03');
   expect(Math.hypot(after.x - x, after.y - y)).toBeLessThan(15);
   await expectBayColour(page, org, 'B-02', 'medium');
@@ -79,8 +81,8 @@ test('a pinch zooms about the fingers', async ({ org, device }) => {
 
 test('the wheel and the buttons zoom, and the drawing does not grow', async ({ org, device }) => {
   const page = await openLayout({ org, device }, { rows: [{}, {}, { x: 80, y: 50 }] });
-  const { width } = await floorBox(page);
-  const zoom = async () => (await floorBox(page)).width / width;
+  const { width } = await getFloorBox(page);
+  const zoom = async () => (await getFloorBox(page)).width / width;
   const sheet = page.getByRole('img', { name: 'Plan of the racks' }).locator('svg');
   const sheetWidth = async () => Math.round((await sheet.boundingBox()).width);
   const sheetAtFirst = await sheetWidth();

@@ -4,7 +4,7 @@ import {
   bayCentre,
   expectBayColour,
   fillFields,
-  floorBox,
+  getFloorBox,
   serverLayout,
   swipe,
   tapBay,
@@ -32,7 +32,7 @@ async function openEditor({ org, device }, fields = { rows: [{}, {}] }) {
 }
 
 async function dragBay(page, org, code, metres) {
-  const scale = (await floorBox(page)).width / 40;
+  const scale = (await getFloorBox(page)).width / 40;
   const from = await bayCentre(page, org, code);
   await swipe(page, [from, { x: from.x + metres.x * scale, y: from.y + metres.y * scale }]);
 }

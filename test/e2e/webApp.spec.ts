@@ -16,29 +16,39 @@ test('Chromium finds the app fit to install on a home screen', async ({ playwrig
   await profile.close();
 });
 
-test('the app opens offline from a cache that holds its own files only', async ({
-  org,
-  device,
-}) => {
+test('offline, every file of the app loads from the cache', async ({ org, device }) => {
   const tablet = await device(org.admin);
   await expect(tablet.page.getByText('No warehouses yet')).toBeVisible();
   await tablet.goOffline();
-  const failed: string[] = [];
+  const failedPaths: string[] = [];
   tablet.context.on('page', (page) =>
-    page.on('requestfailed', (request) => failed.push(request.url())),
+    page.on('requestfailed', (request) => failedPaths.push(new URL(request.url()).pathname)),
   );
 
   const page = await tablet.reopen('/app/sites');
-  await expect(page.getByText('No warehouses yet')).toBeVisible();
-  expect(failed).toEqual([]);
 
-  const cached = await page.evaluate(async () => {
+  await expect(page.getByText('No warehouses yet')).toBeVisible();
+  // The app probes /health when navigator.onLine is false at startup.
+  expect(failedPaths.filter((path) => path !== '/health')).toEqual([]);
+});
+
+test('the service worker caches no API response', async ({ org, device }) => {
+  const tablet = await device(org.admin);
+  await tablet.goOffline();
+  await tablet.goOnline();
+  // Only a page opened after activation sends its requests through the service worker.
+  const page = await tablet.reopen('/app/sites');
+  await expect(page.getByText('No warehouses yet')).toBeVisible();
+  await page.evaluate(() => fetch('/health').then((response) => response.text()));
+  await tablet.goOffline();
+
+  const cachedPaths = await page.evaluate(async () => {
     const opened = await Promise.all((await caches.keys()).map((name) => caches.open(name)));
     const requests = await Promise.all(opened.map((cache) => cache.keys()));
     return requests.flat().map(({ url }) => new URL(url).pathname);
   });
   const appFile = /\.(html|js|css|png|ico|webmanifest)$|\/(Feather|Nunito_\w+)\.\w+\.ttf$/;
-  expect(cached.filter((path) => !appFile.test(path))).toEqual([]);
+  expect(cachedPaths.filter((path) => !appFile.test(path))).toEqual([]);
   await expect(page.goto('/health')).rejects.toThrow('ERR_INTERNET_DISCONNECTED');
 });
 

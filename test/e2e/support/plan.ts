@@ -12,6 +12,7 @@ export interface Point {
   y: number;
 }
 
+const STABLE_FRAME_COUNT = 3;
 const BAY_COLOURS = ['high', 'medium', 'low', 'none'] as const;
 type BayColour = (typeof BAY_COLOURS)[number];
 
@@ -23,16 +24,28 @@ export async function serverLayout(page: Page, org: Organization) {
   return { site: body.site as Site, rows: rows.filter((row) => !row.deleted) };
 }
 
-/** Where the site's floor is on screen, which shows how the plan is panned and zoomed. */
-export async function floorBox(page: Page) {
+/** The floor's bounding box once any fling or zoom animation has finished. */
+export async function getFloorBox(page: Page) {
   const floor = page.getByTestId('plan-floor');
   await expect(floor).toBeVisible();
-  return floor.boundingBox();
+  return page.evaluate(async (stableFrameCount) => {
+    let box = '';
+    let unchangedFrameCount = 0;
+    while (unchangedFrameCount < stableFrameCount) {
+      await new Promise(requestAnimationFrame);
+      const element = document.querySelector('[data-testid=plan-floor]');
+      const { x, y, width, height } = element.getBoundingClientRect();
+      const nextBox = JSON.stringify({ x, y, width, height });
+      unchangedFrameCount = nextBox === box ? unchangedFrameCount + 1 : 0;
+      box = nextBox;
+    }
+    return JSON.parse(box);
+  }, STABLE_FRAME_COUNT);
 }
 
 /** Where a bay should be on screen, from the floor and the server's coordinates. */
 export async function bayBox(page: Page, org: Organization, code: string) {
-  const floor = await floorBox(page);
+  const floor = await getFloorBox(page);
   const { site, rows } = await serverLayout(page, org);
   const [, rowCode, bay] = /^(.+)-(\d+)$/.exec(code);
   const row = rows.find((candidate) => candidate.code === rowCode);
@@ -94,7 +107,7 @@ export async function swipe(page: Page, ...strokes: [Point, Point][]) {
     }));
   await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: fingersAt(0) });
   for (let step = 1; step <= steps; step += 1) {
-    // Slowing to a stop, so that lifting the finger is no fling.
+    // Eased in and out, as a finger moves.
     const touchPoints = fingersAt((1 - Math.cos((Math.PI * step) / steps)) / 2);
     await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints });
   }
