@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/Icon';
@@ -25,7 +25,6 @@ interface Props extends BottomTabBarProps {
 
 export function SiteTabBar({ state, navigation, insets, isRail }: Props): ReactElement {
   const { colors } = useTheme();
-  const { t } = useI18n();
   const surface = {
     backgroundColor: colors.card,
     borderColor: colors.hairline,
@@ -33,26 +32,16 @@ export function SiteTabBar({ state, navigation, insets, isRail }: Props): ReactE
     paddingBottom: insets.bottom,
   };
 
-  const tabs = TABS.map(({ name, icon }) => {
-    const isSelected = state.routes[state.index]?.name === name;
-    const ink = isSelected ? 'primaryText' : 'textSecondary';
-    return (
-      <Touchable
-        key={name}
-        role="tab"
-        aria-selected={isSelected}
-        onPress={() => navigation.navigate(name)}
-        style={[styles.tab, isRail ? styles.railTab : styles.barTab]}
-      >
-        <View style={[styles.pill, isSelected && { backgroundColor: colors.primaryTint }]}>
-          <Icon name={icon} size={22} color={ink} />
-        </View>
-        <Text variant="label" color={ink} numberOfLines={1} adjustsFontSizeToFit>
-          {t(`navigation.screen.${name}`)}
-        </Text>
-      </Touchable>
-    );
-  });
+  const tabs = TABS.map(({ name, icon }) => (
+    <TabButton
+      key={name}
+      name={name}
+      icon={icon}
+      isSelected={state.routes[state.index]?.name === name}
+      isRail={isRail}
+      navigation={navigation}
+    />
+  ));
 
   if (!isRail) {
     return (
@@ -76,6 +65,39 @@ export function SiteTabBar({ state, navigation, insets, isRail }: Props): ReactE
     </View>
   );
 }
+
+interface TabButtonProps extends Pick<Props, 'isRail' | 'navigation'> {
+  name: keyof SiteTabParams;
+  icon: IconName;
+  isSelected: boolean;
+}
+
+const TabButton = memo(function TabButton({
+  name,
+  icon,
+  isSelected,
+  isRail,
+  navigation,
+}: TabButtonProps): ReactElement {
+  const { colors } = useTheme();
+  const { t } = useI18n();
+  const color = isSelected ? 'primaryText' : 'textSecondary';
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isSelected}
+      onPress={() => navigation.navigate(name)}
+      style={[styles.tab, isRail ? styles.railTab : styles.barTab]}
+    >
+      <View style={[styles.pill, isSelected && { backgroundColor: colors.primaryTint }]}>
+        <Icon name={icon} size={22} color={color} />
+      </View>
+      <Text variant="label" color={color} numberOfLines={1} adjustsFontSizeToFit>
+        {t(`navigation.screen.${name}`)}
+      </Text>
+    </Touchable>
+  );
+});
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', borderTopWidth: 1 },

@@ -10,19 +10,33 @@ import { changedFields, type Command } from './command';
 import type { RootState } from './rootReducer';
 import { selectIsOffline } from './selectors';
 
+function selectHasOfflineCopy({ engine }: RootState, siteId: string): boolean {
+  return engine.sites?.some(({ card, copy }) => card.id === siteId && copy) ?? false;
+}
+
 /** Whether opening the site would download it onto a nearly full device. */
 export const needsStorageWarning =
   (siteId: string): Command<boolean> =>
   async (_dispatch, getState, engine) => {
-    const isHeld = getState().engine.sites?.some(({ card, copy }) => card.id === siteId && copy);
-    if (isHeld || selectIsOffline(getState())) return false;
+    if (selectHasOfflineCopy(getState(), siteId) || selectIsOffline(getState())) return false;
     return isStorageLow(await engine.adapters.photoFiles.freeBytes());
   };
 
 export const openSite =
   (siteId: string): Command =>
-  async (_dispatch, _getState, engine) =>
-    engine.workspace.copies.open(siteId);
+  async (_dispatch, getState, engine) => {
+    await engine.workspace.copies.open(siteId);
+    if (getState().engine.preferences.lastOpenedSiteId === siteId) return;
+    // Only preloading reads it, so a failed write must not fail the opening.
+    await engine.setPreferences({ lastOpenedSiteId: siteId }).catch(() => {});
+  };
+
+/** Reads the last opened site into memory. A failure is reported when the user opens the site. */
+export const preloadLastOpenedSite = (): Command => async (_dispatch, getState, engine) => {
+  const siteId = getState().engine.preferences.lastOpenedSiteId;
+  if (!siteId || !selectHasOfflineCopy(getState(), siteId)) return;
+  await engine.workspace.copies.open(siteId).catch(() => {});
+};
 
 export const downloadCopy =
   (siteId: string): Command =>

@@ -34,6 +34,8 @@ export interface Preferences {
   language: 'en' | 'fr' | 'es' | null;
   appearance: 'system' | 'light' | 'dark';
   photoQuality: 'standard' | 'high';
+  /** The site list preloads this site. */
+  lastOpenedSiteId?: string;
 }
 
 export interface SiteEntry {

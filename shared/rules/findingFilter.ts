@@ -7,11 +7,9 @@ import {
   type Priority,
   type Status,
 } from '../schema/deficiency';
-import type { Site } from '../schema/layout';
-import { rowKeyOf } from './ids';
-import { dueAt, effectivePriority, isClosed } from './lifecycle';
-import { memoByIdentity } from './memo';
-import type { Finding, RowContent, SiteData } from './siteData';
+import { getSiteEntries, type FindingEntry } from './findingEntry';
+import { effectivePriority, isUnresolved } from './lifecycle';
+import type { Finding, SiteData } from './siteData';
 
 export const FLAGS = ['overdue', 'needsReview', 'unsynced'] as const;
 export type Flag = (typeof FLAGS)[number];
@@ -56,48 +54,6 @@ export function matchesKind(finding: Deficiency, { priorities, components }: Kin
   );
 }
 
-/** A finding with what the filters compare, worked out once. */
-export interface Filterable {
-  finding: Finding;
-  rowKey: string;
-  /** Positions in PRIORITIES, COMPONENT_TYPES and STATUSES: arrays count faster than names. */
-  priority: number;
-  component: number;
-  status: number;
-  needsReview: boolean;
-  dueAt: number;
-}
-
-/** A High is due at once, even on a screen whose clock last ticked before it was saved. */
-function overdueFrom(finding: Finding, mediumDueDays: number): number {
-  const due = dueAt(finding, mediumDueDays);
-  if (due === null) return Infinity;
-  return effectivePriority(finding) === 'high' ? 0 : due;
-}
-
-export const filterablesOfRow = memoByIdentity(({ mediumDueDays }: Site) =>
-  memoByIdentity((findings: RowContent['findings']): Filterable[] => {
-    let rowKey: string;
-    return Array.from(findings.values(), (finding) => ({
-      finding,
-      // One string for the whole row keeps the look-ups by row fast.
-      rowKey: (rowKey ??= rowKeyOf(finding.bayId)),
-      priority: PRIORITIES.indexOf(effectivePriority(finding)),
-      component: COMPONENT_TYPES.indexOf(finding.componentType),
-      // A closing that awaits review has resolved nothing yet.
-      status: STATUSES.indexOf(
-        finding.needsReview && isClosed(finding.status) ? 'open' : finding.status,
-      ),
-      needsReview: finding.needsReview,
-      dueAt: overdueFrom(finding, mediumDueDays),
-    }));
-  }),
-);
-
-const filterablesOf = memoByIdentity(({ site, contents }: SiteData): Filterable[] =>
-  [...contents.values()].flatMap(({ findings }) => filterablesOfRow(site)(findings)),
-);
-
 /** For each chip, how many findings have its value and pass all the other groups. */
 export type FacetCounts = { [F in Exclude<Facet, 'rows'>]: Record<FacetValues[F], number> } & {
   rows: Map<string, number>;
@@ -134,7 +90,7 @@ class Tally<Value extends string> {
 
 /** The matches, in the order given, and every chip's count, in one pass. */
 export function filterFindings(
-  entries: readonly Filterable[],
+  entries: readonly FindingEntry[],
   filter: FindingFilter,
   { now, unsentIds }: FlagContext,
 ): Filtered {
@@ -150,24 +106,25 @@ export function filterFindings(
   );
 
   for (const entry of entries) {
-    const { finding, rowKey, priority, component, status, needsReview } = entry;
-    const overdue = entry.dueAt <= now;
+    const { finding, rowKey, priorityIndex, componentIndex, statusIndex } = entry;
+    const { needsReview } = finding;
+    const overdue = entry.overdueAtMs <= now;
     const unsynced = !!unsentIds?.size && unsentIds.has(finding.id);
     const isFlagged =
       (wantsOverdue && overdue) || (wantsReview && needsReview) || (wantsUnsynced && unsynced);
 
-    const byPriority = priorities.excludes[priority]!;
-    const byComponent = components.excludes[component]!;
-    const byStatus = statuses.excludes[status]!;
+    const byPriority = priorities.excludes[priorityIndex]!;
+    const byComponent = components.excludes[componentIndex]!;
+    const byStatus = statuses.excludes[statusIndex]!;
     const byFlag = filter.flags.length === 0 || isFlagged ? 0 : 1;
     const byRow = chosenRows.size === 0 || chosenRows.has(rowKey) ? 0 : 1;
     const exclusions = byPriority + byComponent + byStatus + byFlag + byRow;
 
     // A finding counts in a group when nothing but that group excludes it.
     if (exclusions === 0) matches.push(finding);
-    if (exclusions === byPriority) priorities.counts[priority]! += 1;
-    if (exclusions === byComponent) components.counts[component]! += 1;
-    if (exclusions === byStatus) statuses.counts[status]! += 1;
+    if (exclusions === byPriority) priorities.counts[priorityIndex]! += 1;
+    if (exclusions === byComponent) components.counts[componentIndex]! += 1;
+    if (exclusions === byStatus) statuses.counts[statusIndex]! += 1;
     if (exclusions === byRow) rows.set(rowKey, (rows.get(rowKey) ?? 0) + 1);
     if (exclusions === byFlag) {
       if (overdue) flags.overdue += 1;
@@ -193,5 +150,14 @@ export function countUnresolved(
   groups: Partial<FindingFilter>,
   now = 0,
 ): FacetCounts {
-  return filterFindings(filterablesOf(data), { ...UNRESOLVED_FILTER, ...groups }, { now }).counts;
+  return filterFindings(getSiteEntries(data), { ...UNRESOLVED_FILTER, ...groups }, { now }).counts;
+}
+
+/** Unresolved findings, indexed first as in COMPONENT_TYPES and then as in PRIORITIES. */
+export function countUnresolvedByComponent(data: SiteData): number[][] {
+  const counts = COMPONENT_TYPES.map(() => PRIORITIES.map(() => 0));
+  for (const { finding, componentIndex, priorityIndex } of getSiteEntries(data)) {
+    if (isUnresolved(finding)) counts[componentIndex]![priorityIndex]! += 1;
+  }
+  return counts;
 }

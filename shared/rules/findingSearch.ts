@@ -1,7 +1,7 @@
 import { COMPONENT_TYPES, type ComponentType } from '../schema/deficiency';
 import type { RackRow } from '../schema/layout';
 import { searchBays } from './baySearch';
-import { searchable, type ListedFinding } from './findingList';
+import { normalizeSearchText, type FindingEntry } from './findingEntry';
 import { rowKeyOf } from './ids';
 
 const WORDS = /[^\s\-–—_/·]+/g;
@@ -16,7 +16,7 @@ export interface Vocabulary {
   nameOf(component: ComponentType): string;
 }
 
-type Test = (entry: ListedFinding) => boolean;
+type Test = (entry: FindingEntry) => boolean;
 
 function wordTest(word: string, { rows, nameOf }: Vocabulary): Test {
   const begun = /^[.,:]+$/.test(word) ? [] : searchBays(rows, word).rows;
@@ -25,9 +25,9 @@ function wordTest(word: string, { rows, nameOf }: Vocabulary): Test {
   const rowKeys = new Set((lettered.length > 0 ? lettered : begun).map(({ id }) => rowKeyOf(id)));
   if (lettered.length > 0) return ({ rowKey }) => rowKeys.has(rowKey);
 
-  const isNamed = COMPONENT_TYPES.map((type) => searchable(nameOf(type)).includes(word));
-  return ({ keys, rowKey, component }) =>
-    isNamed[component] || rowKeys.has(rowKey) || keys.text.includes(word);
+  const isNamed = COMPONENT_TYPES.map((type) => normalizeSearchText(nameOf(type)).includes(word));
+  return (entry) =>
+    isNamed[entry.componentIndex] || rowKeys.has(entry.rowKey) || entry.searchText.includes(word);
 }
 
 /** The first location code among the words, and the words around it. */
@@ -46,13 +46,14 @@ function readCode(
       const after = words.slice(end);
       const takeNumber = (): number => (NUMBER.test(after[0] ?? '') ? Number(after.shift()) : 0);
       const [level, position] = [takeNumber(), takeNumber()];
-      const isThere: Test = ({ rowKey, keys: { place } }) =>
-        bays.get(rowKey) === place.bay &&
-        (!level || level === place.level) &&
-        (!position || position === place.position);
+      const isThere: Test = (entry) =>
+        bays.has(entry.rowKey) &&
+        bays.get(entry.rowKey) === entry.place.bay &&
+        (!level || level === entry.place.level) &&
+        (!position || position === entry.place.position);
       // `M12` is a bay of row M, but also a bolt.
       const asText = words.slice(start, words.length - after.length).join(' ');
-      const test: Test = (entry) => isThere(entry) || entry.keys.text.includes(asText);
+      const test: Test = (entry) => isThere(entry) || entry.searchText.includes(asText);
       return { test, others: [...words.slice(0, start), ...after] };
     }
   }
@@ -64,11 +65,11 @@ function readCode(
  * parts: a location code as people type it (`a3`, `A-03-2`), a row, a component, or any word.
  */
 export function searchFindings(
-  entries: readonly ListedFinding[],
+  entries: readonly FindingEntry[],
   typed: string,
   vocabulary: Vocabulary,
-): readonly ListedFinding[] {
-  const phrase = searchable(typed).trim();
+): readonly FindingEntry[] {
+  const phrase = normalizeSearchText(typed).trim();
   const words = phrase.replace(UNFINISHED_NUMBER, '$1').match(WORDS);
   if (!words) return entries;
 
@@ -77,6 +78,7 @@ export function searchFindings(
   if (code) tests.unshift(code.test);
   const isPhrase = words.length > 1;
   return entries.filter(
-    (entry) => tests.every((test) => test(entry)) || (isPhrase && entry.keys.text.includes(phrase)),
+    (entry) =>
+      tests.every((test) => test(entry)) || (isPhrase && entry.searchText.includes(phrase)),
   );
 }

@@ -4,6 +4,7 @@ import { describe, expect, test } from 'vitest';
 import {
   changedFacets,
   countUnresolved,
+  countUnresolvedByComponent,
   filterFindings,
   FLAGS,
   UNRESOLVED_FILTER,
@@ -77,6 +78,19 @@ describe('filtering findings', () => {
 
     book.apply(admin, change('site', book.siteId, { mediumDueDays: 7 }));
     expect(overdueAfter(7)).toBe(2);
+  });
+
+  test('counts unresolved findings by component and priority', () => {
+    const book = ledger();
+    book.record(1, { componentType: 'beam', priority: 'high' });
+    book.record(2, { componentType: 'beam', priority: 'low' });
+    book.record(3, { componentType: 'beam', priority: 'low' });
+    book.edit(manager, book.record(4, { componentType: 'beam', priority: 'medium' }), DISMISSAL);
+
+    const counts = countUnresolvedByComponent(book.data);
+
+    expect(counts[COMPONENT_TYPES.indexOf('beam')]).toEqual([1, 0, 2]);
+    expect(counts[COMPONENT_TYPES.indexOf('upright')]).toEqual([0, 0, 0]);
   });
 
   test('takes the opening statuses in any order for no filter', () => {

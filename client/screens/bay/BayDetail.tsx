@@ -1,8 +1,9 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useLayoutEffect, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { DeferredMount } from '@/components/DeferredMount';
 import { Text } from '@/components/Text';
 import { TwoPane } from '@/components/TwoPane';
 import { Spacing } from '@/constants/theme';
@@ -39,11 +40,16 @@ export function BayDetail({ view, inspectionId, onWalk, onRecord }: Props): Reac
   const [capacityEdit, setCapacityEdit] = useState<{ locationId?: string }>();
   const bay = { siteId: view.row.siteId, bayId: view.id };
 
+  const detailsPane = useRef<ScrollView>(null);
+  useLayoutEffect(() => {
+    detailsPane.current?.scrollTo({ y: 0, animated: false });
+  }, [view.id]);
+
   const drawingPane = useRef<ScrollView>(null);
   const findingsLead =
     view.levelCount > MOST_LEVELS_IN_SIGHT[breakpoint] && view.unresolved.length > 0;
 
-  const findings = <BayFindings view={view} inspectionId={inspectionId} />;
+  const findings = <BayFindings key={view.id} view={view} inspectionId={inspectionId} />;
   const drawing = (
     <Card style={styles.drawing}>
       <BayElevation {...bay} onPressPart={onRecord} />
@@ -77,7 +83,7 @@ export function BayDetail({ view, inspectionId, onWalk, onRecord }: Props): Reac
         }
         right={
           <ScrollView
-            key={view.id}
+            ref={detailsPane}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.column}
           >
@@ -86,13 +92,17 @@ export function BayDetail({ view, inspectionId, onWalk, onRecord }: Props): Reac
             {findingsLead && findings}
             {breakpoint !== 'wide' && drawing}
             {!findingsLead && findings}
-            <ComponentList view={view} onPressPart={onRecord} />
-            <BayLocations
-              view={view}
-              onEdit={canEditCapacity ? (locationId) => setCapacityEdit({ locationId }) : undefined}
-            >
-              {breakpoint === 'phone' && editCapacity}
-            </BayLocations>
+            <DeferredMount>
+              <ComponentList view={view} onPressPart={onRecord} />
+              <BayLocations
+                view={view}
+                onEdit={
+                  canEditCapacity ? (locationId) => setCapacityEdit({ locationId }) : undefined
+                }
+              >
+                {breakpoint === 'phone' && editCapacity}
+              </BayLocations>
+            </DeferredMount>
           </ScrollView>
         }
       />

@@ -1,24 +1,17 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Touchable } from '@/components/Touchable';
 import { Radius, Sizes } from '@/constants/theme';
 import { useI18n } from '@/hooks/useI18n';
+import { useMeasuredWidth } from '@/hooks/useMeasuredWidth';
 import { useTheme } from '@/hooks/useTheme';
-import { partText } from '@/screens/deficiency/positionText';
 import { useBay } from '@/store/bays';
 import { parsePosition } from '@shared/rules/position';
 import { POSITION_PARTS } from '@shared/rules/positionParts';
 
-import {
-  measureElevation,
-  partTargets,
-  spotOf,
-  type Elevation,
-  type PartTarget,
-  type RackPart,
-} from './elevationGeometry';
+import { measureElevation, spotOf, type Elevation, type RackPart } from './elevationGeometry';
 import { FindingMarkers } from './FindingMarkers';
+import { PartButtons } from './PartButtons';
 import { RackDrawing } from './RackDrawing';
 
 const WIDEST = 600;
@@ -34,7 +27,8 @@ interface Props {
 export function BayElevation({ siteId, bayId, selected, onPressPart }: Props): ReactElement {
   const { t } = useI18n();
   const view = useBay(siteId, bayId);
-  const [width, setWidth] = useState(0);
+  const frameRef = useRef<View>(null);
+  const { width, handleLayout } = useMeasuredWidth(frameRef);
   const levelCount = view?.levelCount;
   const positionCount = view?.row.positionCount;
   const rack = useMemo(
@@ -47,9 +41,10 @@ export function BayElevation({ siteId, bayId, selected, onPressPart }: Props): R
 
   return (
     <View
+      ref={frameRef}
       role="group"
       aria-label={t('bay.elevation')}
-      onLayout={({ nativeEvent: { layout } }) => setWidth(Math.floor(layout.width))}
+      onLayout={handleLayout}
       style={[styles.frame, { height: rack?.height }]}
     >
       {view && rack && width > 0 && (
@@ -63,47 +58,6 @@ export function BayElevation({ siteId, bayId, selected, onPressPart }: Props): R
         </>
       )}
     </View>
-  );
-}
-
-interface PartButtonProps {
-  target: PartTarget;
-  onPress: (part: RackPart) => void;
-}
-
-function PartButtons({
-  rack,
-  onPress,
-}: Pick<PartButtonProps, 'onPress'> & { rack: Elevation }): ReactElement {
-  return (
-    <>
-      {partTargets(rack).map((target) => (
-        <PartButton
-          key={target.componentType + target.componentPosition}
-          target={target}
-          onPress={onPress}
-        />
-      ))}
-    </>
-  );
-}
-
-function PartButton({ target: { area, ...part }, onPress }: PartButtonProps): ReactElement {
-  const { t } = useI18n();
-  const { colors } = useTheme();
-  const [isLit, setLit] = useState(false);
-  return (
-    <Touchable
-      aria-label={partText(t, part)}
-      onPress={() => onPress(part)}
-      onPressIn={() => setLit(true)}
-      onPressOut={() => setLit(false)}
-      onHoverIn={() => setLit(true)}
-      onHoverOut={() => setLit(false)}
-      style={[styles.target, { left: area.x, top: area.y, width: area.width, height: area.height }]}
-    >
-      {isLit && <View style={[styles.light, { backgroundColor: colors.primary }]} />}
-    </Touchable>
   );
 }
 
@@ -124,9 +78,6 @@ function SelectionRing({ rack, part }: { rack: Elevation; part: RackPart }): Rea
 const styles = StyleSheet.create({
   frame: { width: '100%', maxWidth: WIDEST, alignSelf: 'center' },
   picture: { position: 'absolute', pointerEvents: 'none' },
-  target: { position: 'absolute' },
-  // It goes out as the button is released, and a browser drops a click whose target has gone.
-  light: { flex: 1, opacity: 0.25, borderRadius: Radius.field, pointerEvents: 'none' },
   halo: {
     position: 'absolute',
     width: Sizes.gloveTarget,

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { memo, useDeferredValue, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
@@ -14,7 +14,9 @@ import type { BayView } from '@/store/bays';
 import type { RootNavigation } from '@/types/routes';
 import type { Finding } from '@shared/rules/siteData';
 
-const PAGE = 10;
+const PAGE_SIZE = 10;
+/** As many as fit on screen. The rest of the page renders after the first paint. */
+const FIRST_PAINT_COUNT = 3;
 
 interface Props {
   view: BayView;
@@ -26,30 +28,27 @@ export function BayFindings({
   inspectionId,
 }: Props): ReactElement {
   const { t } = useI18n();
-  const navigation = useNavigation<RootNavigation>();
   const [showsClosed, setShowsClosed] = useState(false);
-  const [limit, setLimit] = useState(PAGE);
+  const [limit, setLimit] = useState(PAGE_SIZE);
+  const renderedCount = useDeferredValue(limit, FIRST_PAINT_COUNT);
   const listed = showsClosed ? [...unresolved, ...closed] : unresolved;
-  const handleOpen = ({ siteId, id }: Finding): void =>
-    navigation.navigate('Deficiency', { siteId, deficiencyId: id });
 
   return (
     <Card title={t('bay.findings.title')}>
       {unresolved.length === 0 && <Text color="textSecondary">{t('bay.findings.none')}</Text>}
-      {listed.slice(0, limit).map((finding) => (
-        <View key={finding.id} style={styles.finding}>
-          <Text variant="detailStrong" color="textSecondary">
-            {partText(t, finding)}
-          </Text>
-          <FindingRow finding={finding} rowCode={row.code} onPress={handleOpen} />
-          <RecheckButtons finding={finding} inspectionId={inspectionId} />
-        </View>
+      {listed.slice(0, renderedCount).map((finding) => (
+        <BayFinding
+          key={finding.id}
+          finding={finding}
+          rowCode={row.code}
+          inspectionId={inspectionId}
+        />
       ))}
       {listed.length > limit && (
         <Button
           variant="secondary"
           label={t('bay.findings.showMore', { left: listed.length - limit })}
-          onPress={() => setLimit(limit + PAGE)}
+          onPress={() => setLimit(limit + PAGE_SIZE)}
         />
       )}
       {closed.length > 0 && unresolved.length <= limit && (
@@ -65,13 +64,39 @@ export function BayFindings({
           aria-expanded={showsClosed}
           onPress={() => {
             setShowsClosed(!showsClosed);
-            setLimit(unresolved.length + PAGE);
+            setLimit(unresolved.length + PAGE_SIZE);
           }}
         />
       )}
     </Card>
   );
 }
+
+interface BayFindingProps extends Pick<Props, 'inspectionId'> {
+  finding: Finding;
+  rowCode: string;
+}
+
+const BayFinding = memo(function BayFinding({
+  finding,
+  rowCode,
+  inspectionId,
+}: BayFindingProps): ReactElement {
+  const { t } = useI18n();
+  const navigation = useNavigation<RootNavigation>();
+  const handleOpen = ({ siteId, id }: Finding): void =>
+    navigation.navigate('Deficiency', { siteId, deficiencyId: id });
+
+  return (
+    <View style={styles.finding}>
+      <Text variant="detailStrong" color="textSecondary">
+        {partText(t, finding)}
+      </Text>
+      <FindingRow finding={finding} rowCode={rowCode} onPress={handleOpen} />
+      <RecheckButtons finding={finding} inspectionId={inspectionId} />
+    </View>
+  );
+});
 
 const styles = StyleSheet.create({
   finding: { gap: Spacing.xs },

@@ -1,4 +1,4 @@
-import { useDeferredValue, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
@@ -28,17 +28,18 @@ export function BayLocations({ view, onEdit, children }: Props): ReactElement {
   const { t } = useI18n();
   const canEditLayout = useAppSelector((state) => selectCan(state, 'editLayout'));
   const [edited, setEdited] = useState<BayView>();
-  // Up to 60 lines lie below the fold, so the screen opens without waiting for them.
-  const isOpen = useDeferredValue(true, false);
 
   return (
     <Card title={t('bay.locations')}>
       {children}
       <View style={styles.list}>
-        {isOpen &&
-          view.locations.map((location) => (
-            <LocationLine key={location.id} location={location} onEdit={onEdit} />
-          ))}
+        {view.locations.map((location) => (
+          <LocationLine
+            key={`${location.level}-${location.position}`}
+            location={location}
+            onEdit={onEdit}
+          />
+        ))}
       </View>
       {canEditLayout && (
         <Button

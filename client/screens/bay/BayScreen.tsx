@@ -13,17 +13,24 @@ import type { RackPart } from './elevationGeometry';
 
 export function BayScreen({ navigation, route: { params } }: RootScreenProps<'Bay'>): ReactElement {
   const { t } = useI18n();
-  const view = useBay(params.siteId, params.bayId);
+  // Returning from a form replaces `params` with an equal object, so callbacks use its fields.
+  const { siteId, bayId, inspectionId } = params;
+  const view = useBay(siteId, bayId);
   const [isPicking, setPicking] = useState(false);
   const jump = { label: t('bay.jump'), icon: 'search', onPress: () => setPicking(true) } as const;
 
   // The same screen moves along, so Back leaves at once however far the walk went.
-  const walkTo = (bayId: string): void => {
+  const walkTo = (nextBayId: string): void => {
     setPicking(false);
-    navigation.setParams({ bayId });
+    navigation.setParams({ bayId: nextBayId });
   };
   const record = (part?: RackPart): void =>
-    navigation.navigate('RecordDeficiency', { ...params, ...part });
+    navigation.navigate('RecordDeficiency', {
+      siteId,
+      bayId,
+      ...(inspectionId && { inspectionId }),
+      ...part,
+    });
 
   return (
     <SiteScreen
@@ -31,12 +38,7 @@ export function BayScreen({ navigation, route: { params } }: RootScreenProps<'Ba
       actions={view && <BandButton {...jump} />}
     >
       {view ? (
-        <BayDetail
-          view={view}
-          inspectionId={params.inspectionId}
-          onWalk={walkTo}
-          onRecord={record}
-        />
+        <BayDetail view={view} inspectionId={inspectionId} onWalk={walkTo} onRecord={record} />
       ) : (
         <EmptyState
           icon="map-pin"
@@ -47,7 +49,7 @@ export function BayScreen({ navigation, route: { params } }: RootScreenProps<'Ba
       )}
       {isPicking && (
         <BayPicker
-          siteId={params.siteId}
+          siteId={siteId}
           title={t('bay.jump')}
           onPick={walkTo}
           onClose={() => setPicking(false)}

@@ -5,26 +5,14 @@ import { Icon } from '@/components/Icon';
 import { PRIORITY_ICONS } from '@/components/PriorityBadge';
 import { Radius, Shadows, Tones } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
-import { placeOfFinding } from '@shared/rules/layout';
 import { effectivePriority } from '@shared/rules/lifecycle';
-import { parsePosition, sideSteps, type ComponentPosition } from '@shared/rules/position';
 import type { Finding } from '@shared/rules/siteData';
+import type { Priority } from '@shared/schema/deficiency';
 
-import { spotOf, type Elevation } from './elevationGeometry';
+import type { Elevation } from './elevationGeometry';
+import { layOutMarkers } from './markerLayout';
 
 const SIZE = 34;
-const FAN_STEP = 18;
-
-function positionOf(finding: Finding): ComponentPosition {
-  const { level, position } = placeOfFinding(finding);
-  const [step] = sideSteps(finding.componentPosition);
-  return {
-    ...parsePosition(finding.componentPosition),
-    ...(step && { side: step < 0 ? 'left' : 'right' }),
-    level,
-    pallet: position,
-  };
-}
 
 interface Props {
   rack: Elevation;
@@ -32,33 +20,35 @@ interface Props {
   findings: Finding[];
 }
 
-/** Markers on the same spot fan out towards the middle, with the worst on top. */
-export function FindingMarkers({ rack, findings }: Props): ReactElement {
-  const { colors } = useTheme();
-  const spots = findings.map((finding) => ({
-    finding,
-    ...spotOf(rack, finding.componentType, positionOf(finding)),
-  }));
+export function FindingMarkers({ rack, findings }: Props): ReactElement[] {
+  // Reversed, so that the worst marker is drawn on top.
+  return layOutMarkers(rack, findings)
+    .reverse()
+    .map(({ finding, x, y }) => (
+      <FindingMarker key={finding.id} priority={effectivePriority(finding)} x={x} y={y} />
+    ));
+}
 
-  const markers = spots.map(({ finding, x, y }, at) => {
-    const earlier = spots.slice(0, at).filter((spot) => spot.x === x && spot.y === y).length;
-    const shift = Math.min(earlier * FAN_STEP, rack.width / 3) * (x > rack.width / 2 ? -1 : 1);
-    const priority = effectivePriority(finding);
-    return (
-      <View
-        key={finding.id}
-        testID={`marker-${priority}`}
-        style={[
-          styles.marker,
-          { left: x + shift - SIZE / 2, top: y - SIZE / 2 },
-          { backgroundColor: colors[priority], borderColor: colors.card },
-        ]}
-      >
-        <Icon name={PRIORITY_ICONS[priority]} size={17} color={Tones[priority].onFill} />
-      </View>
-    );
-  });
-  return <>{markers.reverse()}</>;
+interface MarkerProps {
+  priority: Priority;
+  x: number;
+  y: number;
+}
+
+function FindingMarker({ priority, x, y }: MarkerProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View
+      testID={`marker-${priority}`}
+      style={[
+        styles.marker,
+        { left: x - SIZE / 2, top: y - SIZE / 2 },
+        { backgroundColor: colors[priority], borderColor: colors.card },
+      ]}
+    >
+      <Icon name={PRIORITY_ICONS[priority]} size={17} color={Tones[priority].onFill} />
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({

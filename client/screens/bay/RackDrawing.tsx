@@ -6,7 +6,7 @@ import type { LocationView } from '@shared/rules/capacity';
 
 import { BEAM_HEIGHT, beamTop, countTo, FRONT_X, type Elevation } from './elevationGeometry';
 import { FrameBack, FrameFront, RECESS, receded } from './RackFrame';
-import { RackPallet } from './RackPallet';
+import { RackPallets } from './RackPallets';
 
 interface Props {
   rack: Elevation;
@@ -50,9 +50,7 @@ export const RackDrawing = memo(function RackDrawing({
       </G>
       <Path d={bars(FRONT_X, beamTops, BEAM_HEIGHT + 2)} fill={colors.rackBeamEdge} />
       <Path d={bars(FRONT_X, beamTops, BEAM_HEIGHT)} fill={colors.rackBeam} />
-      {locations.map((location) => (
-        <RackPallet key={location.id} rack={rack} location={location} />
-      ))}
+      <RackPallets rack={rack} locations={locations} />
       <FrameFront rack={rack} />
       <G transform={mirror}>
         <FrameFront rack={rack} />

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { Circle, G, Line, Path, Rect } from 'react-native-svg';
+import { G, Line, Path, Rect } from 'react-native-svg';
 
+import { getCirclePath, getRoundedRectanglePath } from '@/components/svgPaths';
 import { useTheme } from '@/hooks/useTheme';
 
 import { BEAM_HEIGHT, beamTop, countTo, FRONT_X, TOP, type Elevation } from './elevationGeometry';
@@ -55,6 +56,13 @@ export function FrameBack({ rack }: { rack: Elevation }): ReactElement {
 export function FrameFront({ rack }: { rack: Elevation }): ReactElement {
   const { colors } = useTheme();
   const plateY = rack.floorY - 6;
+  const beamTops = countTo(rack.levelCount).map((level) => beamTop(rack, level));
+  const connectorPaths = beamTops.map((y) =>
+    getRoundedRectanglePath({ x: FRONT_X + 9, y: y - 7, width: 14, height: BEAM_HEIGHT + 18 }, 2.5),
+  );
+  const rivetPaths = beamTops
+    .flatMap((y) => [y, y + BEAM_HEIGHT + 4])
+    .map((y) => getCirclePath(FRONT_X + 16, y, 2.2));
   return (
     <G>
       <Rect
@@ -77,13 +85,8 @@ export function FrameFront({ rack }: { rack: Elevation }): ReactElement {
           strokeDasharray="5 8"
         />
       ))}
-      {countTo(rack.levelCount).map((level) => (
-        <G key={level} transform={`translate(${FRONT_X + 9} ${beamTop(rack, level)})`}>
-          <Rect y={-7} width={14} height={BEAM_HEIGHT + 18} rx={2.5} fill={colors.rackBeamEdge} />
-          <Circle cx={7} cy={0} r={2.2} fill={colors.onPrimary} />
-          <Circle cx={7} cy={BEAM_HEIGHT + 4} r={2.2} fill={colors.onPrimary} />
-        </G>
-      ))}
+      <Path d={connectorPaths.join('')} fill={colors.rackBeamEdge} />
+      <Path d={rivetPaths.join('')} fill={colors.onPrimary} />
       {[FRONT_X - 24, FRONT_X + 24].map((x) => (
         <Path key={x} d={`M${x - 5} ${plateY}v-5h3v-5h4v5h3v5z`} fill={colors.textSecondary} />
       ))}

@@ -1,7 +1,7 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useLayoutEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { VirtualList, type VirtualListRef } from '@/components/VirtualList';
 import { Radius, Spacing } from '@/constants/theme';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { useTheme } from '@/hooks/useTheme';
@@ -13,9 +13,6 @@ import { ColumnHeadings, LocationRow } from './LocationRow';
 // The list keeps a layout per item, so it is handed only as many as the user has scrolled to.
 const PAGE_SIZE = 500;
 const SCREENS_AHEAD = 8;
-const DRAW_DISTANCE = 150;
-// By default it measures two rows at a time, with a layout pass for each pair.
-const FIRST_DRAW = { initialDrawBatchSize: 10 };
 
 interface Props {
   /** A new filter starts again from the top, with one page. */
@@ -27,7 +24,7 @@ interface Props {
 export function LocationTable({ filter, matches, onEdit }: Props): ReactElement {
   const { colors } = useTheme();
   const isPhone = useBreakpoint() === 'phone';
-  const list = useRef<FlashListRef<ListedLocation>>(null);
+  const list = useRef<VirtualListRef<ListedLocation>>(null);
   const [paged, setPaged] = useState({ filter, limit: PAGE_SIZE });
   const limit = paged.filter === filter ? paged.limit : PAGE_SIZE;
   const listed = useMemo(() => matches.first(limit), [matches, limit]);
@@ -37,7 +34,7 @@ export function LocationTable({ filter, matches, onEdit }: Props): ReactElement 
   return (
     <View style={[styles.table, !isPhone && styles.framed, surface]}>
       {!isPhone && <ColumnHeadings editable={!!onEdit} />}
-      <FlashList
+      <VirtualList
         ref={list}
         testID="location-table"
         // Rows that cannot be edited take no focus, so the keyboard scrolls the list itself.
@@ -46,11 +43,7 @@ export function LocationTable({ filter, matches, onEdit }: Props): ReactElement 
         keyExtractor={({ row, slot }) => row.id + slot}
         renderItem={({ item }) => <LocationRow {...item} stacked={isPhone} onPress={onEdit} />}
         onEndReached={() => setPaged({ filter, limit: listed.length + PAGE_SIZE })}
-        drawDistance={DRAW_DISTANCE}
-        overrideProps={FIRST_DRAW}
         onEndReachedThreshold={SCREENS_AHEAD}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
       />
     </View>
   );

@@ -8,8 +8,7 @@ import { MetricTile } from '@/components/MetricTile';
 import { PRIORITY_ICONS } from '@/components/PriorityBadge';
 import { Spacing } from '@/constants/theme';
 import { useI18n } from '@/hooks/useI18n';
-import { countUnresolved, type FacetCounts } from '@shared/rules/findingFilter';
-import { memoByIdentity } from '@shared/rules/memo';
+import { countUnresolvedByComponent, type FacetCounts } from '@shared/rules/findingFilter';
 import type { SiteData } from '@shared/rules/siteData';
 import { COMPONENT_TYPES, PRIORITIES } from '@shared/schema/deficiency';
 
@@ -33,21 +32,15 @@ export function PriorityCard({ counts }: { counts: FacetCounts['priorities'] }):
   );
 }
 
-const componentsByPriority = memoByIdentity((data: SiteData) =>
-  PRIORITIES.map((priority) => ({
-    priority,
-    components: countUnresolved(data, { priorities: [priority] }).components,
-  })),
-);
-
 export function ComponentCard({ data }: { data: SiteData }): ReactElement {
   const { t } = useI18n();
   const { toFindings } = useDrillDown();
-  const bars = COMPONENT_TYPES.map((component) => ({
+  const counts = countUnresolvedByComponent(data);
+  const bars = COMPONENT_TYPES.map((component, componentIndex) => ({
     label: t(`common.component.${component}`),
-    parts: componentsByPriority(data).map(({ priority, components }) => ({
+    parts: PRIORITIES.map((priority, priorityIndex) => ({
       label: t(`common.priority.${priority}`),
-      value: components[component],
+      value: counts[componentIndex]![priorityIndex]!,
       tone: priority,
     })),
     onPress: () => toFindings({ components: [component] }),

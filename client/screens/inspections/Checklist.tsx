@@ -1,4 +1,3 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import {
   useCallback,
   useEffect,
@@ -10,6 +9,7 @@ import {
 } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { VirtualList, type VirtualListRef } from '@/components/VirtualList';
 import { Spacing } from '@/constants/theme';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { baysCovered, rowBayCounts } from '@shared/rules/assessment';
@@ -20,8 +20,6 @@ import type { RackRow } from '@shared/schema/layout';
 
 import { BayLine } from './BayLine';
 import { RowHeading } from './RowHeading';
-
-const DRAW_DISTANCE = 120;
 
 /** A row's heading, or the index of a bay of the open row. */
 type Item = RackRow | number;
@@ -47,7 +45,7 @@ export function Checklist({
   header,
   onOpenRow,
 }: Props): ReactElement {
-  const list = useRef<FlashListRef<Item>>(null);
+  const list = useRef<VirtualListRef<Item>>(null);
   const isNarrow = useBreakpoint() === 'phone';
   const isAccordion = shows === 'accordion';
   const openAt = openRow && shows !== 'bays' ? rows.indexOf(openRow) : -1;
@@ -107,7 +105,7 @@ export function Checklist({
   };
 
   return (
-    <FlashList
+    <VirtualList
       ref={list}
       testID={`checklist-${shows}`}
       data={items}
@@ -115,8 +113,6 @@ export function Checklist({
       keyExtractor={(item) => (typeof item === 'number' ? String(item) : item.id)}
       getItemType={(item) => typeof item}
       initialScrollIndex={firstOpenAt > 0 ? firstOpenAt : undefined}
-      drawDistance={DRAW_DISTANCE}
-      maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={header}
       contentContainerStyle={styles.list}
     />

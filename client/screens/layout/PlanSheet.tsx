@@ -2,12 +2,13 @@ import { Fragment, memo, useMemo, type ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import Svg, { G, Path, Rect, Text } from 'react-native-svg';
 
+import { getRectanglePath } from '@/components/svgPaths';
 import { Fonts, Tones, Typography } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import type { Rectangle } from '@shared/rules/layout';
 import type { Site } from '@shared/schema/layout';
 
-import { bayShapes, boxPath } from './bayShapes';
+import { bayShapes } from './bayShapes';
 import { sheetOf, toScreen, type Camera, type Size } from './camera';
 import { PlanFloor } from './PlanFloor';
 import { placeRows, type PlanRow } from './planRows';
@@ -77,10 +78,7 @@ export const PlanSheet = memo(function PlanSheet({
             stroke={colors.high}
             strokeWidth={camera.scale > 12 ? 2 : 1}
           />
-          <Path
-            d={plates.map((box) => boxPath(box.x, box.y, box.width, box.height)).join('')}
-            fill={colors.primary}
-          />
+          <Path d={plates.map(getRectanglePath).join('')} fill={colors.primary} />
           {labels.map((label, at) => (
             <Text
               key={at}

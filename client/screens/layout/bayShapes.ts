@@ -1,3 +1,4 @@
+import { getRectanglePath } from '@/components/svgPaths';
 import { Typography, type Tone } from '@/constants/theme';
 import type { Rectangle } from '@shared/rules/layout';
 import type { Priority } from '@shared/schema/deficiency';
@@ -33,10 +34,6 @@ export function priorityMark(priority: Priority, x: number, y: number, radius: n
   const bar = (left: number, lean: number): string =>
     `M${left} ${y - radius}h${half}l${lean} ${2 * radius}h${-half}z`;
   return bar(x - radius, 3 * half) + bar(x + half, -3 * half);
-}
-
-export function boxPath(x: number, y: number, width: number, height: number): string {
-  return `M${x} ${y}h${width}v${height}h${-width}z`;
 }
 
 function addNumber({ digits }: ToneShapes, bay: number, x: number, y: number): void {
@@ -79,7 +76,7 @@ function addRow(shapes: BayShapes, entry: PlacedRow, sheet: Rectangle, hasDetail
     const y = isLevel ? side : start;
     const width = isLevel ? extent : thickness;
     const height = isLevel ? thickness : extent;
-    tone.boxes += boxPath(x, y, width, height);
+    tone.boxes += getRectanglePath({ x, y, width, height });
     if (!hasMarks) continue;
 
     const apart = priority && hasNumbers ? 9 : 0;
@@ -88,7 +85,8 @@ function addRow(shapes: BayShapes, entry: PlacedRow, sheet: Rectangle, hasDetail
       tone.marks += priorityMark(priority, x + width / 2 - dx, y + height / 2 - dy, radius);
     if (hasNumbers) addNumber(tone, bay, x + width / 2 + dx, y + height / 2 + dy);
     if (priority !== 'high' && blockedBy?.has(bay)) {
-      shapes.blockedOutlines += boxPath(x + 0.5, y + 0.5, width - 1, height - 1);
+      const outline = { x: x + 0.5, y: y + 0.5, width: width - 1, height: height - 1 };
+      shapes.blockedOutlines += getRectanglePath(outline);
     }
   }
 }

@@ -1,8 +1,9 @@
-import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import type { ListRenderItem } from '@shopify/flash-list';
 import { useCallback, useLayoutEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'react-redux';
 
+import { VirtualList, type VirtualListRef } from '@/components/VirtualList';
 import { Spacing } from '@/constants/theme';
 import { FindingRow } from '@/screens/deficiency/FindingRow';
 import { useRefresh } from '@/screens/syncCenter/useRefresh';
@@ -12,9 +13,6 @@ import { rowOf, type Finding } from '@shared/rules/siteData';
 
 import type { Listing } from './useListing';
 
-const NO_ANCHORING = { disabled: true };
-/** Every row drawn out of sight is drawn again at each chip and search key. */
-const DRAW_DISTANCE = 100;
 const keyOf = ({ id }: Finding): string => id;
 
 interface Props {
@@ -29,7 +27,7 @@ export function FindingList({ listing, selectedId, onPress }: Props): ReactEleme
   const { rows } = listing.data;
   const store = useStore<RootState>();
   const refresh = useRefresh();
-  const list = useRef<FlashListRef<Finding>>(null);
+  const list = useRef<VirtualListRef<Finding>>(null);
   const keptTopId = (): string | undefined => store.getState().listScroll[siteId];
 
   const [openingIndex] = useState(() => {
@@ -67,18 +65,15 @@ export function FindingList({ listing, selectedId, onPress }: Props): ReactEleme
   );
 
   return (
-    <FlashList
+    <VirtualList
       {...refresh}
       ref={list}
       testID="finding-list"
       data={matches}
       keyExtractor={keyOf}
       renderItem={renderItem}
-      drawDistance={DRAW_DISTANCE}
       initialScrollIndex={openingIndex}
       onScroll={handleScroll}
-      maintainVisibleContentPosition={NO_ANCHORING}
-      keyboardShouldPersistTaps="handled"
     />
   );
 }

@@ -11,10 +11,10 @@ import { Colors, Radius, Sizes, Spacing } from '@/constants/theme';
 import { useI18n } from '@/hooks/useI18n';
 import { Darkroom } from '@/screens/deficiency/Darkroom';
 import { acceptsInput } from '@/store/formEditing';
-import type { FindingForm } from '@/store/findingForms';
 import type { PhotoKind } from '@shared/schema/deficiency';
 import { PHOTOS_PER_KIND } from '@shared/schema/limits';
 
+import { useCurrentForm } from './FormContext';
 import { PhotoTiles } from './PhotoTiles';
 import { useFormPhotos } from './useFormPhotos';
 import { useShutter } from './useShutter';
@@ -23,7 +23,6 @@ const SHUTTER_SIZE = 92;
 const RAIL_WIDTH = 210;
 
 interface Props {
-  form: FindingForm;
   kind: PhotoKind;
   /** What is being photographed. */
   subject: string;
@@ -33,15 +32,9 @@ interface Props {
   onClose: () => void;
 }
 
-export function Camera({
-  form,
-  kind,
-  subject,
-  saveButton,
-  saveError,
-  onClose,
-}: Props): ReactElement {
+export function Camera({ kind, subject, saveButton, saveError, onClose }: Props): ReactElement {
   const { t } = useI18n();
+  const form = useCurrentForm();
   const { width, height } = useWindowDimensions();
   const { photos, count, roomFor, add, remove } = useFormPhotos(kind);
   const camera = useRef<CameraView>(null);

@@ -4,11 +4,13 @@ import { DiscardDialog } from '@/components/DiscardDialog';
 import { IconButton } from '@/components/IconButton';
 import { useAction } from '@/hooks/useAction';
 import { useI18n } from '@/hooks/useI18n';
-import type { FindingForm } from '@/store/findingForms';
 import { discardForm } from '@/store/formEditing';
 
-export function DiscardDraftButton({ form }: { form: FindingForm }): ReactElement {
+import { useCurrentForm } from './FormContext';
+
+export function DiscardDraftButton(): ReactElement {
   const { t } = useI18n();
+  const form = useCurrentForm();
   const { run, busy, error } = useAction();
   const [isAsking, setAsking] = useState(false);
   return (

@@ -1,20 +1,9 @@
-import { useIsFocused } from '@react-navigation/native';
-import {
-  useCallback,
-  useEffect,
-  useEffectEvent,
-  useRef,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { useCallback, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/Button';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { FormScroll } from '@/components/FormScroll';
 import { Notice } from '@/components/Notice';
-import { toast } from '@/components/Toast';
 import { TwoPane } from '@/components/TwoPane';
 import { Spacing } from '@/constants/theme';
 import { useI18n } from '@/hooks/useI18n';
@@ -32,7 +21,9 @@ import { DiscardDraftButton } from './DiscardDraftButton';
 import { FormContext, type OpenForm } from './FormContext';
 import { FormFields } from './FormFields';
 import { readForm } from './readForm';
+import { SaveAndAddButton, SaveButton } from './SaveButton';
 import { subjectText } from './subjectText';
+import { useFormExit } from './useFormExit';
 import { useFormSaving } from './useFormSaving';
 
 interface Props {
@@ -41,7 +32,7 @@ interface Props {
   finding?: Finding;
   inspectionId?: string;
   /** Called once the form is saved or discarded. */
-  onFinished: (wantsAnother: boolean) => void;
+  onFinished: (addAnother: boolean) => void;
   /** Shown above the fields. */
   children?: ReactNode;
 }
@@ -56,90 +47,69 @@ export function FindingFormView({
 }: Props): ReactElement {
   const { t } = useI18n();
   const dispatch = useAppDispatch();
-  const form = useAppSelector((state) => selectCurrentForm(state, opened));
-  // The fields take no input during a Save, so they are not rendered again for each of its steps.
-  const entered = useAppSelector(
+  // The fields take no input during a Save, so its state changes do not re-render them.
+  const form = useAppSelector(
     (state) => selectCurrentForm(state, opened),
-    (before, now) => before === now || !acceptsInput(now),
+    (previous, next) => previous === next || !acceptsInput(next),
   );
-  const reading = readForm(t, entered, finding);
-  const saving = useFormSaving({ ...reading, form, finding }, inspectionId);
+  const reading = useMemo(() => readForm(t, form, finding), [t, form, finding]);
+  const { save, wasTried, error, isAskingToLower, confirmLowering, keepHigh } = useFormSaving(
+    { ...reading, form, finding },
+    inspectionId,
+  );
   const [cameraKind, setCameraKind] = useState<PhotoKind | null>(null);
-  const wantsAnother = useRef(false);
+  const shouldAddAnother = useRef(false);
+  useFormExit(opened, () => onFinished(shouldAddAnother.current));
+
   const { bayId } = finding ?? form.values;
   const edit = useCallback<OpenForm['edit']>(
     (edits) => void dispatch(editForm(opened, edits)),
     [dispatch, opened],
   );
-  const showsErrors = saving.wasTried && !reading.fields;
-  const open: OpenForm = {
-    ...reading,
-    errors: showsErrors ? reading.errors : {},
-    form: entered,
-    finding,
-    row,
-    bayId,
-    inspectionId,
-    edit,
-  };
-
-  const isOver = useIsFocused() && form.phase === 'finished';
-  const finish = useEffectEvent(() => onFinished(wantsAnother.current));
-  useEffect(() => {
-    if (isOver) finish();
-  }, [isOver]);
-
-  const remind = useEffectEvent(
-    () => form.phase === 'editing' && toast.info(t('record.draft.kept')),
+  const showsErrors = wasTried && !reading.fields;
+  const openForm = useMemo(
+    (): OpenForm => ({
+      ...reading,
+      errors: showsErrors ? reading.errors : {},
+      form,
+      finding,
+      row,
+      bayId,
+      inspectionId,
+      edit,
+    }),
+    [reading, showsErrors, form, finding, row, bayId, inspectionId, edit],
   );
-  useEffect(() => () => void remind(), []);
 
-  const handleSave = (another: boolean): void => {
-    wantsAnother.current = another;
+  const handleSave = (addAnother: boolean): void => {
+    shouldAddAnother.current = addAnother;
     Keyboard.dismiss();
-    saving.save();
+    save();
   };
   const handleCamera = (kind: PhotoKind): void => {
     Keyboard.dismiss();
     setCameraKind(kind);
   };
 
-  const isSaving = form.phase === 'saving';
-  const saveButton = (
-    <Button
-      icon="check"
-      label={t('common.save')}
-      busy={isSaving}
-      onPress={() => handleSave(false)}
-      style={styles.save}
-    />
-  );
-  const saveError = saving.error !== null && <Notice kind="error" message={saving.error} />;
+  const saveButton = <SaveButton onPress={() => handleSave(false)} />;
+  const saveError = error !== null && <Notice kind="error" message={error} />;
   const footer = (
     <>
       {saveError || (form.isAtRisk && <Notice kind="warning" message={t('record.draft.atRisk')} />)}
       <View style={styles.buttons}>
-        {!finding && (
-          <Button
-            variant="secondary"
-            label={t('record.saveAndAdd')}
-            disabled={isSaving}
-            onPress={() => handleSave(true)}
-            style={styles.another}
-          />
-        )}
+        {!finding && <SaveAndAddButton onPress={() => handleSave(true)} />}
         {saveButton}
       </View>
     </>
   );
 
   return (
-    <FormContext value={open}>
+    <FormContext value={openForm}>
       <View aria-hidden={!!cameraKind} style={[styles.fill, cameraKind && styles.covered]}>
         <SiteScreen
           title={t(`navigation.screen.${finding ? 'Edit' : 'Record'}Deficiency`)}
           subtitle={subjectText(t, row, bayId)}
-          actions={<DiscardDraftButton form={form} />}
+          actions={<DiscardDraftButton />}
         >
           <TwoPane
             main="right"
@@ -170,7 +140,6 @@ export function FindingFormView({
       {cameraKind && (
         <View style={StyleSheet.absoluteFill}>
           <Camera
-            form={form}
             kind={cameraKind}
             subject={subjectText(t, row, bayId, reading.entries)}
             saveButton={reading.fields && saveButton}
@@ -181,12 +150,12 @@ export function FindingFormView({
       )}
       <ConfirmDialog
         destructive
-        visible={saving.isAskingToLower}
+        visible={isAskingToLower}
         title={t('record.lower.title')}
         message={t('record.lower.message')}
         confirmLabel={t('record.lower.confirm')}
-        onConfirm={saving.confirmLowering}
-        onClose={saving.keepHigh}
+        onConfirm={confirmLowering}
+        onClose={keepHigh}
       />
     </FormContext>
   );
@@ -196,6 +165,4 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   covered: { pointerEvents: 'none', ...Platform.select({ web: { visibility: 'hidden' } }) },
   buttons: { flexDirection: 'row', gap: Spacing.sm },
-  save: { flexGrow: 3 },
-  another: { flexGrow: 1, flexShrink: 1 },
 });

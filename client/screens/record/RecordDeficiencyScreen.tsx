@@ -37,8 +37,8 @@ function Recording({ route: { params }, navigation }: Props): ReactElement {
     );
   }
 
-  const handleFinished = (wantsAnother: boolean): void => {
-    if (wantsAnother) setOpened(dispatch(formToRecord({ siteId, bayId, inspectionId }, false)));
+  const handleFinished = (addAnother: boolean): void => {
+    if (addAnother) setOpened(dispatch(formToRecord({ siteId, bayId, inspectionId }, false)));
     // An assessment carries on where it was, which may be its checklist.
     else if (params.inspectionId) navigation.goBack();
     else navigation.popTo('Bay', { siteId, bayId });

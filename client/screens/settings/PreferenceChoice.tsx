@@ -7,14 +7,16 @@ import { useAppSelector } from '@/store/hooks';
 import { selectPreferences, setPreferences } from '@/store/session';
 import type { Preferences } from '@/types/engine';
 
-interface Props<Name extends keyof Preferences> {
+type SettingName = Exclude<keyof Preferences, 'lastOpenedSiteId'>;
+
+interface Props<Name extends SettingName> {
   name: Name;
   label: string;
   hint?: string;
   options: { value: Preferences[Name]; label: string }[];
 }
 
-export function PreferenceChoice<Name extends keyof Preferences>({
+export function PreferenceChoice<Name extends SettingName>({
   name,
   label,
   hint,

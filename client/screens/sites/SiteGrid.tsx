@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -6,6 +5,7 @@ import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { SearchField } from '@/components/SearchField';
 import { Text } from '@/components/Text';
+import { VirtualList } from '@/components/VirtualList';
 import { Spacing } from '@/constants/theme';
 import { useAction } from '@/hooks/useAction';
 import { useI18n } from '@/hooks/useI18n';
@@ -62,7 +62,7 @@ export function SiteGrid({ sites, onNewSite }: Props): ReactElement {
   );
 
   return (
-    <FlashList
+    <VirtualList
       data={shown}
       numColumns={Math.max(1, Math.floor(width / (MIN_CARD_WIDTH * fontScale)))}
       keyExtractor={({ card }) => card.id}
@@ -70,8 +70,6 @@ export function SiteGrid({ sites, onNewSite }: Props): ReactElement {
       renderItem={({ item }) => <SiteCard key={item.card.id} entry={item} now={now} />}
       ListHeaderComponent={header}
       ListEmptyComponent={<EmptyState icon="search" title={t('sites.noMatch')} />}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
       refreshing={refresh.busy}
       onRefresh={() => refresh.run(refreshNow())}
       contentContainerStyle={styles.content}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 
 import { EmptyState } from '@/components/EmptyState';
 import { ErrorState } from '@/components/ErrorState';
@@ -12,7 +12,7 @@ import { SyncButton } from '@/navigation/SyncButton';
 import { UpdateNotice } from '@/screens/browser/UpdateNotice';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectCan, selectUser } from '@/store/selectors';
-import { selectSitesWorstFirst } from '@/store/sites';
+import { preloadLastOpenedSite, selectSitesWorstFirst } from '@/store/sites';
 import { refreshNow } from '@/store/syncCenter';
 import type { RootScreenProps } from '@/types/routes';
 
@@ -23,6 +23,8 @@ export function SitesScreen({ navigation }: RootScreenProps<'Sites'>): ReactElem
   const user = useAppSelector(selectUser);
   const canManageUsers = useAppSelector((state) => selectCan(state, 'manageUsers'));
   const canCreate = useAppSelector((state) => selectCan(state, 'editLayout'));
+  const dispatch = useAppDispatch();
+  useEffect(() => void dispatch(preloadLastOpenedSite()), [dispatch]);
 
   const actions = (
     <>

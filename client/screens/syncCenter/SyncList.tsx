@@ -1,10 +1,11 @@
-import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import type { ListRenderItem } from '@shopify/flash-list';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/Badge';
 import { EmptyState } from '@/components/EmptyState';
 import { Text } from '@/components/Text';
+import { VirtualList } from '@/components/VirtualList';
 import { Spacing } from '@/constants/theme';
 import { useI18n } from '@/hooks/useI18n';
 import { selectConflictsLatestFirst } from '@/store/conflicts';
@@ -21,8 +22,6 @@ interface Heading {
   count: number;
 }
 type Line = Heading | ConflictItem | QueueItem;
-
-const NO_ANCHORING = { disabled: true };
 
 function headed(section: Heading['section'], items: Line[]): Line[] {
   return items.length > 0 ? [{ section, count: items.length }, ...items] : [];
@@ -83,14 +82,13 @@ export function SyncList({ header }: { header: ReactElement | null }): ReactElem
   if (lines.length === 0 && !header) return empty;
   return (
     <>
-      <FlashList
+      <VirtualList
         data={lines}
         keyExtractor={keyOf}
         getItemType={typeOf}
         renderItem={renderItem}
         ListHeaderComponent={header}
         ListEmptyComponent={empty}
-        maintainVisibleContentPosition={NO_ANCHORING}
         // Waiting items hold no button, so a keyboard needs this to scroll them.
         tabIndex={0}
         contentContainerStyle={styles.content}
