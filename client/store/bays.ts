@@ -5,9 +5,8 @@ import { rowSafety } from '@shared/rules/blocking';
 import { viewBayLocations, type LocationView } from '@shared/rules/capacity';
 import { bayIdOf, bayIndexOf, placeOf } from '@shared/rules/ids';
 import { bayCode, hasPlace, levelCountOf, standingRows } from '@shared/rules/layout';
-import { effectivePriority, isUnresolved } from '@shared/rules/lifecycle';
+import { getUrgencyRank, isUnresolved } from '@shared/rules/lifecycle';
 import { contentOf, rowOf, type Finding, type RowContent } from '@shared/rules/siteData';
-import { PRIORITIES } from '@shared/schema/deficiency';
 import type { RackRow } from '@shared/schema/layout';
 
 import { useAppSelector } from './hooks';
@@ -37,8 +36,6 @@ export interface BayView {
   blockedBy: number | undefined;
 }
 
-const rankOf = (finding: Finding): number => PRIORITIES.indexOf(effectivePriority(finding));
-
 function viewBay(
   row: RackRow,
   content: RowContent,
@@ -50,7 +47,10 @@ function viewBay(
   if (bayId !== bayIdOf(row.id, bay) || !hasPlace(shape, placeOf(bayId))) return undefined;
   const findings = [...content.findings.values()]
     .filter((finding) => finding.bayId === bayId)
-    .sort((a, b) => rankOf(a) - rankOf(b) || Date.parse(b.createdAt) - Date.parse(a.createdAt));
+    .sort(
+      (a, b) =>
+        getUrgencyRank(a) - getUrgencyRank(b) || Date.parse(b.createdAt) - Date.parse(a.createdAt),
+    );
   return {
     id: bayId,
     row,

@@ -30,21 +30,30 @@ function intentsOf({ values, photos }: FindingForm, fields: Fields, origin: Fiel
   return [...additions, ...removals, ...change];
 }
 
-/** `fields` is all of a new finding, or what changed in a saved one. */
-export const saveForm =
-  (form: FindingForm, fields: Fields, inspectionId?: string): Command =>
-  (dispatch, getState, { adapters, workspace }) =>
-    dispatch(
-      finishForm(form, async () => {
-        const { siteId, deficiencyId } = form.values;
-        await waitForShots(selectCurrentForm(getState(), form));
-        const origin = { inspectionId, createdAt: new Date(adapters.clock.now()).toISOString() };
-        const intents = intentsOf(selectCurrentForm(getState(), form), fields, origin);
-        if (intents.length === 0) return workspace.work.setDraft(draftNameOf(form), null);
-        await workspace.work.save(siteId, intents, draftNameOf(form));
+interface SaveOptions {
+  /** All of a new finding, or what changed in a saved one. */
+  fields: Fields;
+  inspectionId: string | undefined;
+  /** Runs before the form is finished, so its UI update shares a render with the navigation. */
+  onStored: () => void;
+}
 
-        const saved = selectFinding(getState(), { siteId, deficiencyId });
-        if (saved && isLiveHigh(saved) && BLOCKING_FIELDS.some((field) => field in fields))
-          dispatch(highSaved({ siteId, deficiencyId }));
-      }),
-    );
+const storeForm =
+  (form: FindingForm, { fields, inspectionId }: SaveOptions): Command =>
+  async (dispatch, getState, { adapters, workspace }) => {
+    const { siteId, deficiencyId } = form.values;
+    await waitForShots(selectCurrentForm(getState(), form));
+    const origin = { inspectionId, createdAt: new Date(adapters.clock.now()).toISOString() };
+    const intents = intentsOf(selectCurrentForm(getState(), form), fields, origin);
+    if (intents.length === 0) return workspace.work.setDraft(draftNameOf(form), null);
+    await workspace.work.save(siteId, intents, draftNameOf(form));
+
+    const saved = selectFinding(getState(), { siteId, deficiencyId });
+    if (saved && isLiveHigh(saved) && BLOCKING_FIELDS.some((field) => field in fields))
+      dispatch(highSaved({ siteId, deficiencyId }));
+  };
+
+export function saveForm(form: FindingForm, options: SaveOptions): Command {
+  return (dispatch) =>
+    dispatch(finishForm(form, () => dispatch(storeForm(form, options)).then(options.onStored)));
+}

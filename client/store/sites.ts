@@ -1,6 +1,8 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import type { SiteEntry } from '@/types/engine';
+import { capacityCounts } from '@shared/rules/capacityCounts';
+import { getSiteEntries } from '@shared/rules/findingEntry';
 import { isStorageLow } from '@shared/rules/offlineCopy';
 import { PRIORITIES } from '@shared/schema/deficiency';
 import type { Site, SiteFields } from '@shared/schema/layout';
@@ -8,7 +10,7 @@ import { deletion, upsert } from '@shared/schema/operations';
 
 import { changedFields, type Command } from './command';
 import type { RootState } from './rootReducer';
-import { selectIsOffline } from './selectors';
+import { selectIsOffline, selectSiteData } from './selectors';
 
 function selectHasOfflineCopy({ engine }: RootState, siteId: string): boolean {
   return engine.sites?.some(({ card, copy }) => card.id === siteId && copy) ?? false;
@@ -36,6 +38,12 @@ export const preloadLastOpenedSite = (): Command => async (_dispatch, getState, 
   const siteId = getState().engine.preferences.lastOpenedSiteId;
   if (!siteId || !selectHasOfflineCopy(getState(), siteId)) return;
   await engine.workspace.copies.open(siteId).catch(() => {});
+
+  const data = selectSiteData(getState(), siteId);
+  if (!data) return;
+  // Both are memoized, so Dashboard finds their results cached.
+  getSiteEntries(data);
+  capacityCounts(data);
 };
 
 export const downloadCopy =

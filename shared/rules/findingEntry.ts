@@ -2,7 +2,7 @@ import { COMPONENT_TYPES, PRIORITIES, STATUSES } from '../schema/deficiency';
 import type { Site } from '../schema/layout';
 import { rowKeyOf, type Place } from './ids';
 import { placeOfFinding } from './layout';
-import { dueAt, effectivePriority, isClosed, isUnresolved } from './lifecycle';
+import { dueAt, effectivePriority, getUrgencyRank, isClosed, isUnresolved } from './lifecycle';
 import { memoByIdentity } from './memo';
 import type { Finding, RowContent, SiteData } from './siteData';
 import { foldText } from './text';
@@ -17,7 +17,6 @@ export class FindingEntry {
   readonly priorityIndex: number;
   readonly componentIndex: number;
   readonly statusIndex: number;
-  /** 0 for an unresolved High. Resolved findings rank after the unresolved Lows. */
   readonly urgencyRank: number;
   readonly createdAtMs: number;
   readonly overdueAtMs: number;
@@ -38,7 +37,7 @@ export class FindingEntry {
     this.statusIndex = STATUSES.indexOf(
       unresolved && isClosed(finding.status) ? 'open' : finding.status,
     );
-    this.urgencyRank = this.priorityIndex + (unresolved ? 0 : PRIORITIES.length);
+    this.urgencyRank = getUrgencyRank(finding);
     this.createdAtMs = Date.parse(finding.createdAt);
     // 0 makes a High overdue even when the screen's `now` predates the Save.
     this.overdueAtMs =

@@ -1,5 +1,12 @@
 import type { Role } from '../schema/accounts';
-import type { Deficiency, HistoryEntry, Photo, Priority, Status } from '../schema/deficiency';
+import {
+  PRIORITIES,
+  type Deficiency,
+  type HistoryEntry,
+  type Photo,
+  type Priority,
+  type Status,
+} from '../schema/deficiency';
 import { can } from './permissions';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -18,6 +25,22 @@ export function isUnresolved({ status, needsReview }: Standing): boolean {
 
 export function effectivePriority({ priority, needsReview }: Standing): Priority {
   return needsReview ? 'high' : priority;
+}
+
+/** 0 for an unresolved High. Resolved findings rank after the unresolved Lows. */
+export function getUrgencyRank(deficiency: Standing): number {
+  const priorityIndex = PRIORITIES.indexOf(effectivePriority(deficiency));
+  return isUnresolved(deficiency) ? priorityIndex : PRIORITIES.length + priorityIndex;
+}
+
+/** The `count` most urgent deficiencies, in their original order. */
+export function takeMostUrgent<Item extends Standing>(
+  deficiencies: readonly Item[],
+  count: number,
+): Item[] {
+  const sorted = [...deficiencies].sort((a, b) => getUrgencyRank(a) - getUrgencyRank(b));
+  const mostUrgent = new Set(sorted.slice(0, count));
+  return deficiencies.filter((deficiency) => mostUrgent.has(deficiency));
 }
 
 /** In milliseconds since the epoch; null when nothing is due. */

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { rowSafety } from '@shared/rules/blocking';
-import { dueAt, isOverdue } from '@shared/rules/lifecycle';
+import { dueAt, isOverdue, takeMostUrgent } from '@shared/rules/lifecycle';
 
 import { newDeficiency, newPhoto, removal } from '../support/intents';
 import { inspector, ledger, manager, minute, person, START } from './ledger';
@@ -147,5 +147,18 @@ describe('due dates', () => {
     expect(isOverdue(book.finding(id), 28, START + 29 * DAY)).toBe(true);
     book.edit(inspector, id, { priority: 'high', updatedAt: minute(90) });
     expect(dueAt(book.finding(id), 28)).toBe(Date.parse(minute(90)));
+  });
+});
+
+describe('takeMostUrgent', () => {
+  it('keeps the unresolved findings of the highest priorities, in their original order', () => {
+    const repairedHigh = { priority: 'high', status: 'repaired' };
+    const openLow = { priority: 'low', status: 'open' };
+    const openMedium = { priority: 'medium', status: 'open' };
+    const openHigh = { priority: 'high', status: 'open' };
+
+    const mostUrgent = takeMostUrgent([repairedHigh, openLow, openMedium, openHigh], 2);
+
+    expect(mostUrgent).toEqual([openMedium, openHigh]);
   });
 });

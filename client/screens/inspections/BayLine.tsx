@@ -19,11 +19,14 @@ import type { RootNavigation } from '@/types/routes';
 import { wasSeenIn } from '@shared/rules/assessment';
 import { bayIdOf } from '@shared/rules/ids';
 import { bayCode } from '@shared/rules/layout';
-import { isClosed, isUnresolved } from '@shared/rules/lifecycle';
+import { isClosed, isUnresolved, takeMostUrgent } from '@shared/rules/lifecycle';
 import type { Inspection } from '@shared/schema/inspection';
 import type { RackRow } from '@shared/schema/layout';
 
 import { BayCheckControl } from './BayCheckControl';
+
+/** A list item is not virtualized inside, so the rest are left to Bay detail. */
+const MAX_LISTED_FINDINGS = 4;
 
 interface Props {
   inspection: Inspection;
@@ -52,6 +55,7 @@ export const BayLine = memo(function BayLine({
     (finding) => wasSeenIn(inspection, finding) || (isDraft && isUnresolved(finding)),
   );
   const destination = isDraft ? { siteId, bayId, inspectionId } : { siteId, bayId };
+  const openBay = (): void => navigation.navigate('Bay', destination);
   const record = {
     icon: 'camera',
     label: t('bay.record'),
@@ -66,7 +70,7 @@ export const BayLine = memo(function BayLine({
       <View style={styles.line}>
         <Touchable
           aria-label={t('inspections.openBay', { code })}
-          onPress={() => navigation.navigate('Bay', destination)}
+          onPress={openBay}
           style={styles.code}
         >
           <Text variant="button">{code}</Text>
@@ -88,7 +92,7 @@ export const BayLine = memo(function BayLine({
           message={t('bay.blocked.shared', { code: bayCode(row.code, blockedBy) })}
         />
       )}
-      {findings.map((finding) => (
+      {takeMostUrgent(findings, MAX_LISTED_FINDINGS).map((finding) => (
         <Fragment key={finding.id}>
           <FindingRow
             finding={finding}
@@ -100,6 +104,13 @@ export const BayLine = memo(function BayLine({
           )}
         </Fragment>
       ))}
+      {findings.length > MAX_LISTED_FINDINGS && (
+        <Button
+          variant="secondary"
+          label={t('bay.findings.showMore', { left: findings.length - MAX_LISTED_FINDINGS })}
+          onPress={openBay}
+        />
+      )}
     </View>
   );
 });

@@ -36,9 +36,9 @@ export function useFormSaving(
 
   const write = (): void => {
     setAskingToLower(false);
-    if (fields)
-      void run(saveForm(form, fields, inspectionId), () => toast.success(t('common.saved')));
-    else haptics.error();
+    if (!fields) return haptics.error();
+    const onStored = (): void => toast.success(t('common.saved'));
+    void run(saveForm(form, { fields, inspectionId, onStored }));
   };
 
   const save = (): void => {
