@@ -6,6 +6,7 @@ import type { CheckResult, Inspection } from '@shared/schema/inspection';
 import { deletion, upsert } from '@shared/schema/operations';
 
 import type { Command } from './command';
+import { selectSiteDataWithHistory } from './inspectionHistory';
 import type { RootState } from './rootReducer';
 import { selectSiteData } from './selectors';
 
@@ -15,7 +16,7 @@ export interface InspectionRef {
 }
 
 export function selectInspection(state: RootState, ref: InspectionRef): Inspection | undefined {
-  return selectSiteData(state, ref.siteId)?.inspections.get(ref.inspectionId);
+  return selectSiteDataWithHistory(state, ref.siteId)?.inspections.get(ref.inspectionId);
 }
 
 export function selectCheckResult(
@@ -23,7 +24,7 @@ export function selectCheckResult(
   { siteId, inspectionId }: InspectionRef,
   bayId: string,
 ): CheckResult | null {
-  const data = selectSiteData(state, siteId);
+  const data = selectSiteDataWithHistory(state, siteId);
   return data ? checkResultOf(contentOf(data, bayId), inspectionId, bayIndexOf(bayId)) : null;
 }
 

@@ -5,6 +5,7 @@ import { engineChanged, engineReducer } from './engineSlice';
 import { filtersReducer } from './filters';
 import { findingFormsReducer } from './findingForms';
 import { highPromptReducer } from './highPrompt';
+import { inspectionHistoryReducer } from './inspectionHistory';
 import { listScrollReducer } from './listScroll';
 
 const slices = combineReducers({
@@ -14,6 +15,7 @@ const slices = combineReducers({
   listScroll: listScrollReducer,
   findingForms: findingFormsReducer,
   highPrompt: highPromptReducer,
+  inspectionHistory: inspectionHistoryReducer,
 });
 
 export type RootState = ReturnType<typeof slices>;

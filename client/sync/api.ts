@@ -9,6 +9,7 @@ import {
   type UserEdit,
 } from '@shared/schema/accounts';
 import { healthReplySchema } from '@shared/schema/errors';
+import { inspectionHistorySchema, type InspectionHistory } from '@shared/schema/inspectionHistory';
 import type { Operation } from '@shared/schema/operations';
 import {
   bundleSchema,
@@ -59,6 +60,12 @@ export class Api {
   bundle(siteId: string): Promise<Bundle> {
     const path = `/sites/${encodeURIComponent(siteId)}/bundle`;
     return this.send({ path, timeoutMs: TRANSFER_TIMEOUT_MS, read: asJson(bundleSchema) });
+  }
+
+  getInspectionHistory(siteId: string, beforeId: string | undefined): Promise<InspectionHistory> {
+    const query = beforeId ? `?before=${beforeId}` : '';
+    const path = `/sites/${encodeURIComponent(siteId)}/inspections${query}`;
+    return this.send({ path, read: asJson(inspectionHistorySchema) });
   }
 
   /** Gives one result per operation, in their order. */

@@ -3,6 +3,10 @@ import { z } from 'zod';
 import * as accounts from '@shared/schema/accounts';
 import { healthReplySchema, type ErrorCode } from '@shared/schema/errors';
 import { id, time } from '@shared/schema/fields';
+import {
+  inspectionHistoryQuerySchema,
+  inspectionHistorySchema,
+} from '@shared/schema/inspectionHistory';
 import { MAX_OPERATIONS_PER_PUSH } from '@shared/schema/limits';
 import { operationSchema, payloadSchemas } from '@shared/schema/operations';
 import * as sync from '@shared/schema/sync';
@@ -119,6 +123,13 @@ export const ENDPOINTS: Record<string, Endpoint> = {
     summary: "Download a site's offline copy and its cursor",
     path: byId,
     reply: sync.bundleSchema,
+    errors: SITE_ERRORS,
+  },
+  'GET /sites/{id}/inspections': {
+    summary: "Page through a site's completed inspections and their bay checks, latest first",
+    path: byId,
+    query: inspectionHistoryQuerySchema,
+    reply: inspectionHistorySchema,
     errors: SITE_ERRORS,
   },
   'POST /sync/push': {

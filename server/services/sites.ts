@@ -35,6 +35,12 @@ export function requireReadable(
   if (site.deleted || !canSeeSite(actor, site)) throw siteForbidden();
 }
 
+export async function requireSiteAccess(db: Queries, actor: Actor, siteId: string): Promise<void> {
+  const site = await findSiteHead(db, siteId);
+  if (!site) throw new ApiError('not_found', `There is no site with id ${siteId}`);
+  requireReadable(actor, site);
+}
+
 export async function listSites(db: Queries, actor: Actor): Promise<SiteCard[]> {
   const awaitsActor = sql`${actor.id} in (kept->>'userId', lost->>'userId')
     and ${actor.id} <> all(cleared_by)`;

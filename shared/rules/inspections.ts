@@ -2,7 +2,7 @@ import { CHECK_RESULTS, type CheckResult, type Inspection } from '../schema/insp
 import type { RackRow } from '../schema/layout';
 import { contentOf, type RowContent, type SiteData } from './siteData';
 
-const COMPLETED_KEPT_OFFLINE = 3;
+export const COMPLETED_KEPT_OFFLINE = 3;
 
 /** Null while the bay is unchecked. */
 export function checkResultOf(

@@ -131,6 +131,7 @@ const WRITES = [
 
 const CALLS = [
   ['download the site', MEMBERS, (caller, s) => caller.get(`/sites/${s.siteId}/bundle`)],
+  ['list past inspections', MEMBERS, (caller, s) => caller.get(`/sites/${s.siteId}/inspections`)],
   ['pull with nothing new', MEMBERS, (caller, s) => caller.get(pullPath(s.cursor))],
   [
     'pull changes',

@@ -115,6 +115,7 @@ it.each([
   '/users?*',
   '/sites?*',
   '/sites/*/bundle',
+  '/sites/*/inspections?before=*',
   '/sync/pull?cursor=*&cursor=*',
   '/sync/pull?cursor=*.1.*',
   '/photos/*',

@@ -10,7 +10,10 @@ export const inspections = defineMessages({
     emptyMessage: 'Start an assessment to check this site bay by bay. It works offline too.',
     noBaysTitle: 'No bays to inspect yet',
     noBaysMessage: 'An admin adds rack rows on the layout.',
-    keptOffline: 'This device keeps every draft and the latest three completed inspections.',
+    keptOffline:
+      'This device keeps every draft and the latest three completed inspections. Older ones load from the Inspections list while online.',
+    showOlder: 'Show older inspections',
+    noOlder: 'There are no older inspections.',
     state: { draft: 'Draft', completed: 'Completed' },
     resume: 'Resume',
     view: 'View',
@@ -72,7 +75,9 @@ export const inspections = defineMessages({
     noBaysTitle: 'Aucune travée à inspecter',
     noBaysMessage: 'Un administrateur ajoute les rangées sur le plan.',
     keptOffline:
-      'Cet appareil conserve tous les brouillons et les trois dernières inspections terminées.',
+      'Cet appareil conserve tous les brouillons et les trois dernières inspections terminées. Les plus anciennes se chargent en ligne depuis la liste des inspections.',
+    showOlder: 'Afficher les inspections plus anciennes',
+    noOlder: 'Il n’y a pas d’inspection plus ancienne.',
     state: { draft: 'Brouillon', completed: 'Terminée' },
     resume: 'Reprendre',
     view: 'Consulter',
@@ -136,7 +141,9 @@ export const inspections = defineMessages({
     noBaysTitle: 'Aún no hay módulos que inspeccionar',
     noBaysMessage: 'Un administrador añade las alineaciones en el plano.',
     keptOffline:
-      'Este dispositivo guarda todos los borradores y las tres últimas inspecciones completadas.',
+      'Este dispositivo guarda todos los borradores y las tres últimas inspecciones completadas. Las anteriores se cargan con conexión desde la lista de inspecciones.',
+    showOlder: 'Mostrar inspecciones anteriores',
+    noOlder: 'No hay inspecciones anteriores.',
     state: { draft: 'Borrador', completed: 'Completada' },
     resume: 'Continuar',
     view: 'Ver',

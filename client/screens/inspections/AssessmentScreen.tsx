@@ -9,6 +9,7 @@ import { useI18n } from '@/hooks/useI18n';
 import { useSiteData } from '@/hooks/useSiteData';
 import { useTheme } from '@/hooks/useTheme';
 import { SiteScreen } from '@/navigation/SiteScreen';
+import { selectSiteDataWithHistory } from '@/store/inspectionHistory';
 import type { RootScreenProps } from '@/types/routes';
 import { inspectionCounts, nextRowToCheck, rowsCovered } from '@shared/rules/assessment';
 import type { SiteData } from '@shared/rules/siteData';
@@ -21,7 +22,7 @@ import { RowActions } from './RowActions';
 
 export function AssessmentScreen({ route }: RootScreenProps<'Assessment'>): ReactElement {
   const { t } = useI18n();
-  const data = useSiteData();
+  const data = useSiteData(selectSiteDataWithHistory);
   const inspection = data.inspections.get(route.params.inspectionId);
   return (
     <SiteScreen title={t('navigation.screen.Assessment')}>

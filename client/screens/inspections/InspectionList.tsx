@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { MetricTile } from '@/components/MetricTile';
-import { Text } from '@/components/Text';
 import { Spacing } from '@/constants/theme';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { useI18n } from '@/hooks/useI18n';
@@ -12,6 +11,7 @@ import { standingRows } from '@shared/rules/layout';
 import type { SiteData } from '@shared/rules/siteData';
 
 import { InspectionCard } from './InspectionCard';
+import { OlderInspections } from './OlderInspections';
 
 interface Props {
   data: SiteData;
@@ -57,11 +57,7 @@ export function InspectionList({ data, action, onOpen }: Props): ReactElement {
       )}
       contentContainerStyle={styles.padded}
       ListHeaderComponent={header}
-      ListFooterComponent={
-        <Text variant="detail" color="textSecondary" style={styles.padded}>
-          {t('inspections.keptOffline')}
-        </Text>
-      }
+      ListFooterComponent={<OlderInspections completedCount={completed.length} />}
     />
   );
 }

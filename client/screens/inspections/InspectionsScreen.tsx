@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
@@ -11,7 +11,8 @@ import { useAction } from '@/hooks/useAction';
 import { useI18n } from '@/hooks/useI18n';
 import { useSiteData } from '@/hooks/useSiteData';
 import { SiteScreen } from '@/navigation/SiteScreen';
-import { useAppSelector } from '@/store/hooks';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { inspectionHistoryChanged, selectSiteDataWithHistory } from '@/store/inspectionHistory';
 import { startAssessment } from '@/store/inspections';
 import { selectUser } from '@/store/selectors';
 import type { SiteTabProps } from '@/types/routes';
@@ -23,10 +24,16 @@ import { InspectionList } from './InspectionList';
 export function InspectionsScreen({ navigation }: SiteTabProps<'Inspections'>): ReactElement {
   const { t, format } = useI18n();
   const siteId = useSiteId();
-  const data = useSiteData();
+  const data = useSiteData(selectSiteDataWithHistory);
   const userId = useAppSelector((state) => selectUser(state)?.id);
   const { run, busy, error } = useAction();
   const [offersResume, setOffersResume] = useState(false);
+
+  const dispatch = useAppDispatch();
+  // Sync does not update the history, so it is dropped when the user leaves the site.
+  useEffect(() => {
+    return () => void dispatch(inspectionHistoryChanged({ siteId, history: undefined }));
+  }, [dispatch, siteId]);
 
   const drafts = draftInspections(data.inspections.values());
   const isEmpty = data.inspections.size === 0;

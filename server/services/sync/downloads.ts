@@ -5,8 +5,7 @@ import type { Actor } from '@shared/rules/permissions';
 import type { Bundle } from '@shared/schema/sync';
 
 import type { Database } from '../../db/connection';
-import { ApiError } from '../../lib/errors';
-import { findSiteHead, requireReadable } from '../sites';
+import { requireSiteAccess } from '../sites';
 import { readBundle } from './bundle';
 
 interface SharedBundle {
@@ -27,9 +26,7 @@ export class Downloads {
 
   /** The bundle as JSON, in parts to be sent one after another. */
   async jsonFor(actor: Actor, siteId: string): Promise<(string | Buffer)[]> {
-    const site = await findSiteHead(this.db, siteId);
-    if (!site) throw new ApiError('not_found', 'There is no such site');
-    requireReadable(actor, site);
+    await requireSiteAccess(this.db, actor, siteId);
 
     const build = this.waiting.get(siteId) ?? this.inTurn(() => this.build(siteId));
     this.waiting.set(siteId, build);
