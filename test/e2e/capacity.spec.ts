@@ -4,6 +4,7 @@ import { locationIdOf } from '@shared/rules/ids';
 
 import { change } from '../support/intents';
 import { expect, expectAccessible, test, type TestSite } from './support';
+import { getRowTexts } from './support/lists';
 import { bayPath, button, expectPending, shown } from './support/recording';
 
 const rows = (page: Page) => page.getByTestId('location-row');
@@ -151,7 +152,9 @@ test('the filters and the search narrow the table, and a load on a blocked locat
   await expect(page.getByText('No locations match these filters')).toBeVisible();
   await page.getByRole('button', { name: 'Clear filters' }).click();
   await page.getByRole('searchbox').fill('a-03-2');
-  await expect(rows(page)).toHaveText([/A-03-2-1/, /A-03-2-2/]);
+  await expect
+    .poll(() => getRowTexts(rows(page)))
+    .toEqual([expect.stringContaining('A-03-2-1'), expect.stringContaining('A-03-2-2')]);
 });
 
 test('scrolling reaches the last of a thousand locations while drawing only a few', async ({

@@ -1,7 +1,10 @@
+import type { Page } from '@playwright/test';
+
 import { locationIdOf } from '@shared/rules/ids';
 
 import { change, newCheck, newDeficiency, newInspection } from '../support/intents';
 import { expect, expectAccessible, test } from './support';
+import { openDashboard } from './support/dashboard';
 import { chip, daysAgo, expectListed, tab } from './support/lists';
 import { button, shown } from './support/recording';
 
@@ -28,9 +31,10 @@ async function inspectedSite(org) {
   return site;
 }
 
-async function openDashboard(page, site) {
-  await page.goto(`/app/sites/${site.id}/dashboard`);
-  await expect(shown(page, /^Last synced/)).toBeVisible();
+/** Uses `click()`, because `tap()` can resolve before the handler sets aria-busy. */
+async function refreshUntilIdle(page: Page) {
+  await button(page, 'Refresh').click();
+  await expect(button(page, 'Refresh')).toHaveAttribute('aria-busy', 'false');
 }
 
 test('each segment, bar and tile opens the list that it counted', async ({ org, device }) => {
@@ -90,11 +94,10 @@ test('the dashboard refreshes every 60 s online, and shows local data under a ba
   await page.clock.install();
   await openDashboard(page, site);
   await expect(shown(page, 'No open deficiencies')).toBeVisible();
-  // Lets the sync that every start runs come to rest.
-  await button(page, 'Refresh').tap();
-  await expect(button(page, 'Refresh')).toHaveAttribute('aria-busy', 'false');
 
   for (const bay of [1, 2]) {
+    // fastForward would fire the timeout of any request that is still in flight.
+    await refreshUntilIdle(page);
     await org.addDeficiency(site.id, site.bayId('A', bay), { priority: 'high' });
     await page.clock.fastForward(60_000);
     await expect(button(page, `High ${bay}`)).toBeVisible();

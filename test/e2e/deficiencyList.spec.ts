@@ -1,7 +1,8 @@
 import { change, newDeficiency } from '../support/intents';
 import { expect, expectAccessible, test, VIEWPORTS } from './support';
-import { chip, daysAgo, expectListed, listedCodes, openList, tab } from './support/lists';
+import { chip, daysAgo, expectListed, openList, tab } from './support/lists';
 import { button, expectBay, field, fillFinding, findingRows, shown } from './support/recording';
+import { expectToast } from './support/toasts';
 
 /** A High upright in A-02, an overdue Medium beam in A-03-2 and a Low anchor in B-01. */
 async function siteWithThree(org) {
@@ -125,6 +126,7 @@ test('each site keeps its own filters, search, sort and scroll position', async 
   const { page } = await device(await org.invite('manager'));
   async function switchTo(name) {
     await button(page, 'Back').tap();
+    await expect(page).toHaveURL('/app/sites');
     await page.getByRole('group', { name }).getByRole('button').first().tap();
     await tab(page, 'Deficiencies').tap();
   }
@@ -141,7 +143,7 @@ test('each site keeps its own filters, search, sort and scroll position', async 
     });
     await expect(fortieth).toBeInViewport({ ratio: 0.9, timeout: 2000 });
   }).toPass();
-  expect((await listedCodes(page)).length).toBeLessThan(30);
+  expect(await findingRows(page).count()).toBeLessThan(30);
 
   await switchTo('North Hall');
   await expectListed(page, ['A-02', 'A-03-2', 'B-01']);
@@ -183,8 +185,7 @@ test('Refresh brings in others’ work, and says so when there is no connection'
   await expect(button(page, 'Refresh')).toHaveAttribute('aria-busy', 'false');
 
   await tablet.goOffline();
-  await button(page, 'Refresh').tap();
-  await expect(shown(page, /This device has no connection/)).toBeVisible();
+  await expectToast(page, /This device has no connection/, () => button(page, 'Refresh').tap());
 });
 
 test('on a phone the list has most of the screen, and leads to a finding and to the form', async ({

@@ -4,6 +4,7 @@ import { change } from '../support/intents';
 import { describePhoto, sidewaysPhoto, uprightJpeg } from '../support/sidewaysPhoto';
 import { plainImage } from '../support/syncApi';
 import { expect, test } from './support';
+import { readPhotoFiles, waitForDraftPhoto } from './support/indexedDb';
 import {
   bayPath,
   button,
@@ -17,8 +18,10 @@ import {
   serverFindings,
   shown,
   startAtBay,
+  takePhoto,
   takePhotos,
 } from './support/recording';
+import { expectToast } from './support/toasts';
 
 /** Keeps photos from being compressed until the returned function is called. */
 async function holdCompression(page: Page) {
@@ -44,15 +47,6 @@ async function fillStorage(page: Page) {
   return () => put.evaluate((original) => void (IDBObjectStore.prototype.put = original));
 }
 
-async function storedPhotos(page: Page): Promise<Uint8Array[]> {
-  return page.evaluate(async () => {
-    const resultOf = (request) =>
-      new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
-    const database = await resultOf(indexedDB.open('rackwalk.photos'));
-    return resultOf(database.transaction('files').objectStore('files').getAll());
-  });
-}
-
 test('an app killed during the second photo comes back with the text and the first photo, and nothing queued', async ({
   org,
   device,
@@ -63,9 +57,9 @@ test('an app killed during the second photo comes back with the text and the fir
   await field(page, 'Description').fill('Struck from below');
   await takePhotos(page, 1);
   await expect(button(page, 'Photo 1').locator('img')).toBeVisible();
+  await waitForDraftPhoto(page);
   await holdCompression(page);
-  await button(page, 'Take photo').tap();
-  await expect(shown(page, '2 of 10')).toBeVisible();
+  await takePhoto(page, 2);
 
   const reopened = await tablet.reopen(bayPath(site, 2));
   await button(reopened, 'Record deficiency').tap();
@@ -83,8 +77,8 @@ test('a draft is neither lost nor mixed in when another part is recorded, and is
   await fillFinding(page);
   await takePhotos(page, 1);
   await button(page, 'Done').tap();
-  await button(page, 'Back').tap();
-  await expect(shown(page, 'Kept as a draft')).toBeVisible();
+  await expectToast(page, /Kept as a draft/, () => button(page, 'Back').tap());
+  await expectBay(page, 'A-02');
 
   await rackPart(page, 'Beam · Level 3, front').tap();
   await release();
@@ -98,6 +92,7 @@ test('a draft is neither lost nor mixed in when another part is recorded, and is
     .poll(() => serverFindings(org, site))
     .toMatchObject([{ componentPosition: 'level:2 face:front', photos: [{ kind: 'finding' }] }]);
 
+  await expectBay(page, 'A-02');
   await page.reload();
   await button(page, 'Record deficiency').tap();
   await expect(field(page, 'Description')).toHaveValue('');
@@ -131,23 +126,25 @@ test('photos that were discarded or retaken reach no other finding and leave no 
   await takePhotos(page, 1);
   await expect(button(page, 'Photo 1')).toBeVisible();
   const release = await holdCompression(page);
-  await button(page, 'Take photo').tap();
+  await takePhoto(page, 2);
   await button(page, 'Done').tap();
   await button(page, 'Discard draft').tap();
   await button(page, 'Discard').tap();
+  await expectBay(page, 'A-02');
 
   await button(page, 'Next bay, A-03').tap();
   await fillFinding(page);
   await release();
   await takePhotos(page, 1);
   await button(page, 'Retake').tap();
-  await button(page, 'Take photo').tap();
+  await expect(shown(page, '0 of 10')).toBeVisible();
+  await takePhoto(page, 1);
   await button(page, 'Save').tap();
 
   await expect
     .poll(() => serverFindings(org, site))
     .toMatchObject([{ bayId: site.bayId('A', 3), photos: [{ kind: 'finding' }] }]);
-  expect((await storedPhotos(page)).length, 'one photo and its thumbnail').toBe(2);
+  await expect.poll(() => readPhotoFiles(page), 'one photo and its thumbnail').toHaveLength(2);
 });
 
 test('a large photo taken sideways is stored upright at 1200 × 1600, without its location', async ({
@@ -159,7 +156,7 @@ test('a large photo taken sideways is stored upright at 1200 × 1600, without it
   await choosePhotos(page, [await sidewaysPhoto()]);
   await expect(button(page, 'Photo 1')).toBeVisible();
 
-  const stored = await Promise.all((await storedPhotos(page)).map(describePhoto));
+  const stored = await Promise.all((await readPhotoFiles(page)).map(describePhoto));
   expect(stored).toEqual([uprightJpeg(1200, 1600), uprightJpeg(240, 320)]);
 });
 
@@ -169,12 +166,15 @@ test('an eleventh photo and an unreadable file are refused, and a full set still
 }) => {
   const { site, page } = await startAtBay({ org, device });
   await fillFinding(page);
-  await choosePhotos(page, [Buffer.from('not a picture')]);
-  await expect(shown(page, /could not.* read/)).toBeVisible();
+  await expectToast(page, /could not.* read/, () =>
+    choosePhotos(page, [Buffer.from('not a picture')]),
+  );
 
   await choosePhotos(page, Array(9).fill(await plainImage().toBuffer()));
-  await takePhotos(page, 2);
-  await expect(shown(page, 'The limit is 10 photos')).toBeVisible();
+  await expect(button(page, 'Photo 9')).toBeVisible();
+  await button(page, 'Add photo').tap();
+  await takePhoto(page, 10);
+  await expectToast(page, /The limit is 10 photos/, () => button(page, 'Take photo').tap());
   await expect(shown(page, '10 of 10')).toBeVisible();
   await button(page, 'Save').tap();
 
@@ -240,6 +240,7 @@ test('a repair drafted before the finding became High still needs review after a
   await button(page, 'Repaired').tap();
   await takePhotos(page, 1, 'Add repair photo');
   await expect(button(page, 'Repair photo 1').locator('img')).toBeVisible();
+  await waitForDraftPhoto(page);
   await org.push(change('deficiency', findingId, { siteId: site.id, priority: 'high' }));
 
   const reopened = await tablet.reopen(bayPath(site, 2));

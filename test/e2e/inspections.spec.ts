@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { change, newCheck, newInspection } from '../support/intents';
 import { expect, expectAccessible, test, VIEWPORTS, type TestSite } from './support';
-import { button, fillFinding } from './support/recording';
+import { button, expectBay, fillFinding } from './support/recording';
 
 const bay = (page: Page, code: string) => page.getByTestId('bay-line').filter({ hasText: code });
 const passButton = (page: Page, code: string) =>
@@ -64,6 +64,7 @@ test('"Rest of this row OK" leaves out a bay with an unresolved deficiency, and 
   await expect(button(page, 'Rest of this row OK')).toBeDisabled();
 
   await page.setViewportSize(VIEWPORTS.portrait);
+  await expect(page.getByTestId('checklist-accordion')).toBeVisible();
   await button(page, 'Undo').click();
   await expect(summary(page)).toContainText(/1 OK.*3 to check/);
   await button(page, 'Clear this check').click();
@@ -79,6 +80,7 @@ test('once every bay is passed or rechecked, Complete asks for no reason', async
   const page = await startAssessment(await device(org.admin, { viewport: 'phone' }), site);
 
   await button(page, 'Rest of this row OK').click();
+  await expect(button(page, 'Undo')).toBeVisible();
   await button(page, 'Next row').click();
   await bay(page, 'B-01').getByRole('button', { name: 'Still there' }).click();
   await expect(bay(page, 'B-01')).toContainText('Deficient');
@@ -106,10 +108,12 @@ test('a deficiency recorded from a bay of the checklist belongs to the assessmen
   await expect(bay(page, 'A-01')).toContainText(/Deficient.*Anchor/);
 
   await passButton(page, 'A-02').click();
+  await expect(summary(page)).toContainText('1 OK');
   await button(page, 'Open bay A-02').click();
   await fillFinding(page, { part: 'Beam · Level 2, front' });
   await button(page, 'Save').click();
   await expect(button(page, 'Save')).toBeHidden();
+  await expectBay(page, 'A-02');
   await button(page, 'Back').click();
   await expect(summary(page)).toContainText(/0 OK.*2 deficient/);
   await button(page, 'Back').click();
@@ -174,6 +178,7 @@ for (const colorScheme of ['light', 'dark'] as const) {
     await expectAccessible(page);
 
     await button(page, 'Complete').click();
+    await expect(page.getByRole('dialog')).toBeVisible();
     await expectAccessible(page);
     await button(page, 'Cancel').click();
     await button(page, 'Back').click();

@@ -1,5 +1,6 @@
 import { expect, expectAccessible, test } from './support';
 import { bayBox, bayCentre, expectBayColour, getFloorBox, swipe, tapBay } from './support/plan';
+import { expectBay } from './support/recording';
 
 const ROWS = [{}, {}, { x: 20, y: 2, rotationDeg: 90 }];
 
@@ -14,8 +15,6 @@ async function openLayout({ org, device }, { rows = ROWS, ...fields } = {}) {
   await page.goto(`/app/sites/${site.id}/layout`);
   return page;
 }
-
-const bayHeading = (page, code) => page.getByRole('heading', { name: `Bay ${code}` });
 
 test('each bay has the colour of its own worst open deficiency', async ({ org, device }) => {
   const page = await openLayout({ org, device });
@@ -58,7 +57,7 @@ test('a pan moves the plan and opens nothing, and a tap then opens the bay', asy
 
   const panned = await getFloorBox(page);
   await tapBay(page, org, 'C-02');
-  await expect(bayHeading(page, 'C-02')).toBeVisible();
+  await expectBay(page, 'C-02');
   await page.goBack();
   expect(await getFloorBox(page)).toEqual(panned);
 });
@@ -108,7 +107,7 @@ test('a tap on bays too small to tell apart zooms in first', async ({ org, devic
   await tapBay(page, org, 'C-100');
   await expect.poll(async () => (await bayBox(page, org, 'C-100')).width).toBeGreaterThan(20);
   await tapBay(page, org, 'C-100');
-  await expect(bayHeading(page, 'C-100')).toBeVisible();
+  await expectBay(page, 'C-100');
 });
 
 test('a keyboard alone reaches a bay from the plan', async ({ org, device }) => {
@@ -117,7 +116,7 @@ test('a keyboard alone reaches a bay from the plan', async ({ org, device }) => 
   await page.getByRole('button', { name: 'Row B' }).press('Enter');
   await expectAccessible(page);
   await page.getByRole('button', { name: 'Bay B-02, Medium' }).press('Enter');
-  await expect(bayHeading(page, 'B-02')).toBeVisible();
+  await expectBay(page, 'B-02');
 });
 
 for (const role of ['inspector', 'manager']) {

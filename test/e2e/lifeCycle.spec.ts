@@ -200,6 +200,8 @@ test('the viewer zooms finding and repair photos side by side, and says which ha
   await org.addPhoto(findingId, { kind: 'repair' });
   await org.push(newPhoto(findingId));
   await page.goto(findingPath(site, findingId));
+  // The offline copy renders first. Photo 2 is the last change that the startup sync pulls.
+  await expect(button(page, 'Photo 2')).toBeVisible();
   await button(page, 'Photo 1').tap();
 
   const viewer = page.getByRole('dialog');

@@ -50,6 +50,9 @@ test('a long list keeps its place and its few drawn rows under another screen', 
   const rows = page.getByTestId('location-row');
   const table = page.getByTestId('location-table');
   await expect(rows.first()).toBeVisible();
+  await expect
+    .poll(() => table.evaluate((list) => list.scrollHeight - list.clientHeight))
+    .toBeGreaterThan(3000);
   await table.evaluate((list) => (list.scrollTop = 3000));
 
   await page.getByRole('button', { name: /^Sync center/ }).click();

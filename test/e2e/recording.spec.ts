@@ -223,8 +223,8 @@ test('a double tap on Save makes one record, and “Save and add another” star
   await fillFinding(page, { part: 'Beam · Level 3, front' });
   await button(page, 'Save').dblclick();
   await expectPending(page, 2);
-  await page.reload();
-  await expectPending(page, 2);
+  // A reload could be aborted by the history traversal that closes the form.
+  await expectPending(await tablet.reopen(), 2);
 });
 
 test('a camera that cannot start says so, and the text still saves', async ({ org, device }) => {

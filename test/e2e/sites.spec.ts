@@ -145,6 +145,7 @@ test('leaving a changed site form asks first, also with the browser’s Back', a
   await page.evaluate(() => history.back());
   await button(page, 'Keep editing').click();
   await expect(field(page, 'Name')).toHaveValue('Half typed');
+  await expect(page).toHaveURL('/app/site-details');
 
   await button(page, 'Back').click();
   await button(page, 'Discard').click();

@@ -1,5 +1,6 @@
 import { change, removal } from '../support/intents';
 import { expect, expectAccessible, test } from './support';
+import { openDashboard } from './support/dashboard';
 import {
   button,
   expectBay,
@@ -109,7 +110,7 @@ test('"Use mine" makes the losing text a new edit, even offline', async ({ org, 
   );
   const tablet = await device(manager);
   const { page } = tablet;
-  await page.goto(`/app/sites/${site.id}/dashboard`);
+  await openDashboard(page, site);
   await openSyncCenter(page);
   await expect(conflicts(page)).toContainText(/Medium · Beam · A-02-2.*Scratched.*Bent 9 mm/);
 
@@ -125,7 +126,7 @@ test('"Use mine" makes the losing text a new edit, even offline', async ({ org, 
 test('"Use mine" asks before it lowers a High', async ({ org, device }) => {
   const { site, manager } = await loseEdit(org, { priority: 'low' }, { priority: 'high' });
   const { page } = await device(manager);
-  await page.goto(`/app/sites/${site.id}/dashboard`);
+  await openDashboard(page, site);
   await openSyncCenter(page);
 
   await button(page, 'Use mine').tap();
@@ -148,7 +149,7 @@ test('an admin is told when a finding brings back the row that they deleted', as
   await org.push(removal('rackRow', site.rowId('A')));
   await inspector.addDeficiency(site.id, site.bayId('A', 3));
   const { page } = await device(org.admin);
-  await page.goto(`/app/sites/${site.id}/dashboard`);
+  await openDashboard(page, site);
   await openSyncCenter(page);
 
   await expect(conflicts(page)).toContainText(/Row A.*This row was brought back.*Ines/);
@@ -204,6 +205,8 @@ test('an upload shows its next try, then Failed after ten, and "Sync now" sends 
     await expect(items(page)).toContainText('Failed', { timeout: 1500 });
   }).toPass({ intervals: [0] });
   await expect(items(page)).toContainText('10 attempts · Tap “Sync now” to try again');
+  // The progress bar of a running sync shifts the button below it.
+  await expect(page.getByRole('progressbar')).toBeHidden();
 
   await tablet.context.unroute('**/photos');
   await button(page, 'Sync now').tap();
@@ -224,7 +227,7 @@ for (const colorScheme of ['light', 'dark']) {
 
     const tablet = await device(manager, { colorScheme });
     const { page } = tablet;
-    await page.goto(`/app/sites/${site.id}/dashboard`);
+    await openDashboard(page, site);
     await openSyncCenter(page);
     await expect(conflicts(page)).toHaveCount(2);
     await tablet.goOffline();

@@ -147,6 +147,7 @@ for (const colorScheme of ['light', 'dark'] as const) {
     const page = await openUsers(await device(org.admin, { colorScheme }));
     await expectAccessible(page);
     await userRow(page, 'Test inspector').click();
+    await expect(page.getByRole('dialog')).toBeVisible();
     await expectAccessible(page);
   });
 }

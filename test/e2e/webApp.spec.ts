@@ -74,4 +74,7 @@ test('a page on plain HTTP says that HTTPS is needed', async ({ page, server }) 
 
   await expect(page.getByText('Rackwalk needs HTTPS')).toBeVisible();
   await expect(page.getByRole('textbox')).toHaveCount(0);
+  // A route.fetch that is still in flight at teardown would fail the test.
+  await page.context().route('**', (route) => route.abort());
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
 });

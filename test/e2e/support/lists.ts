@@ -18,16 +18,21 @@ export function tab(page: Page, name: string) {
 }
 
 /** From top to bottom. A recycled row can be anywhere in the document. */
-export function listedCodes(page: Page) {
-  return findingRows(page).evaluateAll((rows) =>
-    rows
+export function getRowTexts(rows: Locator) {
+  return rows.evaluateAll((elements) =>
+    elements
       .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
-      .map((row) => /\w+(-\d+)+/.exec(row.textContent)[0]),
+      .map((element) => element.textContent),
   );
 }
 
+async function getFindingCodes(page: Page) {
+  const texts = await getRowTexts(findingRows(page));
+  return texts.map((text) => /\w+(-\d+)+/.exec(text)[0]);
+}
+
 export async function expectListed(page: Page, codes: string[]) {
-  await expect.poll(() => listedCodes(page)).toEqual(codes);
+  await expect.poll(() => getFindingCodes(page)).toEqual(codes);
 }
 
 export function daysAgo(days: number) {

@@ -51,8 +51,10 @@ export async function startAtBay(
   return { site, findingId, tablet, page: tablet.page };
 }
 
+/** The URL updates after the render, and a following reload or Back depends on it. */
 export async function expectBay(page: Page, code: string) {
   await expect(page.getByRole('heading', { name: `Bay ${code}`, exact: true })).toBeVisible();
+  await expect(page).toHaveURL(/\/bays\/[^/]+$/);
 }
 
 export async function serverFindings(org: Organization, site: TestSite) {
@@ -74,10 +76,16 @@ export async function fillFinding(
   await page.getByRole('radio', { name: new RegExp(`^${priority}`) }).tap();
 }
 
-/** Leaves the camera open. */
+/** `tap()` can resolve before the click event, so this waits for the camera's counter. */
+export async function takePhoto(page: Page, expectedCount: number) {
+  await button(page, 'Take photo').tap();
+  await expect(shown(page, new RegExp(`^${expectedCount} of 10$`))).toBeVisible();
+}
+
+/** For a form that has no photo of this kind yet. Leaves the camera open. */
 export async function takePhotos(page: Page, count: number, tile = 'Add photo') {
   await button(page, tile).tap();
-  for (let shot = 0; shot < count; shot++) await button(page, 'Take photo').tap();
+  for (let photoCount = 1; photoCount <= count; photoCount++) await takePhoto(page, photoCount);
 }
 
 export async function choosePhotos(page: Page, pictures: Buffer[]) {
