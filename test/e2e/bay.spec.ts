@@ -192,7 +192,18 @@ test('one click of a mouse on a part opens the form', async ({ org, device }) =>
   const { page } = await startAtBay({ org, device });
   const beam = rackPart(page, 'Beam · Level 2, front');
   await beam.hover();
-  await expect(beam.locator('div')).toBeVisible();
+  await expect(page.getByTestId('part-highlight')).toBeVisible();
   await beam.click({ delay: 100 });
   await expect(page.getByRole('combobox', { name: 'Component' })).toHaveValue('beam');
+});
+
+test('the next bay opens scrolled to the top', async ({ org, device }) => {
+  const { page } = await startAtBay({ org, device });
+  const findingsHeading = page.getByRole('heading', { name: 'Open deficiencies' });
+  await page.getByTestId('bay-location').last().scrollIntoViewIfNeeded();
+  await expect(findingsHeading).not.toBeInViewport();
+
+  await button(page, 'Next bay, A-03').click();
+
+  await expect(findingsHeading).toBeInViewport();
 });

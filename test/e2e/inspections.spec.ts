@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { change, newCheck, newInspection } from '../support/intents';
 import { expect, expectAccessible, test, VIEWPORTS, type TestSite } from './support';
-import { button, expectBay, fillFinding } from './support/recording';
+import { button, expectBay, fillFinding, findingRows } from './support/recording';
 
 const bay = (page: Page, code: string) => page.getByTestId('bay-line').filter({ hasText: code });
 const passButton = (page: Page, code: string) =>
@@ -186,3 +186,20 @@ for (const colorScheme of ['light', 'dark'] as const) {
     await expectAccessible(page);
   });
 }
+
+test('a bay with many deficiencies lists the most urgent and links to the rest', async ({
+  org,
+  device,
+}) => {
+  const site = await org.addSite();
+  for (const priority of ['low', 'low', 'low', 'low', 'low', 'high']) {
+    await org.addDeficiency(site.id, site.bayId('A', 1), { priority });
+  }
+  const page = await startAssessment(await device(org.admin), site);
+  await expect(findingRows(page)).toHaveCount(4);
+  await expect(findingRows(page).filter({ hasText: 'High' })).toHaveCount(1);
+
+  await button(page, 'Show more (2 left)').click();
+
+  await expect(findingRows(page)).toHaveCount(6);
+});

@@ -23,6 +23,7 @@ export function PartButtons({ rack, onPress }: Props): ReactElement {
     <>
       {highlightedArea && (
         <View
+          testID="part-highlight"
           style={[
             styles.highlight,
             getFrameStyle(highlightedArea),

@@ -1,5 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 
+import { View } from 'react-native';
+
 import { CameraView } from './CameraView';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
@@ -19,6 +21,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: box(100),
   };
 });
+
+// Host views have this method, but the preset's View mock does not.
+View.prototype.getBoundingClientRect = () => ({ x: 0, y: 0, width: 750, height: 600 });
 
 const core = jest.requireMock('expo-modules-core');
 const exposMock = core.requireNativeViewManager;
