@@ -1,3 +1,6 @@
+// Compiles each schema to a function at its first use. It must precede every schema's creation.
+import 'zod/compile';
+
 import { createLog } from './lib/log';
 import { runCommand, stopSignal } from './lib/runCommand';
 import { readSettings } from './settings';

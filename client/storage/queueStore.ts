@@ -1,5 +1,5 @@
 import type { Problem, Subject } from '@/types/engine';
-import type { Operation } from '@shared/schema/operations';
+import type { ValidOperation } from '@shared/schema/operations';
 
 import { jsonEntry, readAll, readJson, sweep } from './batches';
 import type { Partition } from './partition';
@@ -9,9 +9,12 @@ const SAVE = 'save:';
 const REJECTION = 'rejection:';
 const MARKS = 'marks';
 const OPERATIONS_PER_KEY = 200;
+// Each key costs time at app start, so small ones are merged once they hold this many operations.
+const MERGE_THRESHOLD = 100;
 
 export interface Unsent {
-  operation: Operation;
+  /** Validated before it is stored, so that no replay has to validate it. */
+  operation: ValidOperation;
   siteId: string;
   savedAt: number;
   subject: Subject;
@@ -40,11 +43,24 @@ function resentFirst(entries: Queued[]): Queued[] {
   return entries.filter(({ resent }) => resent).concat(entries.filter(({ resent }) => !resent));
 }
 
+/** A key is named after its Save's first operation. A later key that holds it has merged that key. */
+function findSupersededKeys(saves: ReadonlyMap<string, Queued[]>): string[] {
+  const keyOrders = new Set([...saves.keys()].map((key) => Number(key.slice(SAVE.length))));
+  return [...keyOrders].flatMap((keyOrder) =>
+    saves
+      .get(SAVE + keyOrder)!
+      .filter(({ order }) => order < keyOrder && keyOrders.has(order))
+      .map(({ order }) => SAVE + order),
+  );
+}
+
 /** The unsent operations. A Save adds a key and never rewrites one; finishing only sets a mark. */
 export class QueueStore {
   entries: readonly Queued[];
   private nextOrder: number;
   private readonly done: Set<number>;
+  /** Keys that may still exist, though a later key holds their operations. */
+  private readonly supersededKeys = new Set<string>();
 
   private constructor(
     private readonly partition: Partition,
@@ -52,6 +68,7 @@ export class QueueStore {
     readonly rejections: Map<number, Rejection>,
     marks: Marks,
   ) {
+    for (const key of findSupersededKeys(saves)) this.supersede(key);
     const stored = [...saves.values()].flat().sort((a, b) => a.order - b.order);
     const marked = new Set(marks.done);
     this.done = new Set(stored.map(({ order }) => order).filter((order) => marked.has(order)));
@@ -75,14 +92,18 @@ export class QueueStore {
   }
 
   add(unsent: Unsent[]): Write {
-    const added = unsent.map((entry, at) => ({ ...entry, order: this.nextOrder + at }));
+    const added = unsent.map((entry, index) => ({ order: this.nextOrder + index, ...entry }));
+    const mergedKeys = this.findKeysToMerge(added.length);
+    const mergedEntries = mergedKeys.flatMap((key) => this.saves.get(key)!);
     const saves = new Map<string, Queued[]>();
-    for (let at = 0; at < added.length; at += OPERATIONS_PER_KEY) {
-      saves.set(SAVE + (this.nextOrder + at), added.slice(at, at + OPERATIONS_PER_KEY));
+    for (let start = 0; start < added.length; start += OPERATIONS_PER_KEY) {
+      const entries = added.slice(start, start + OPERATIONS_PER_KEY);
+      saves.set(SAVE + entries[0]!.order, start === 0 ? mergedEntries.concat(entries) : entries);
     }
     return {
       entries: [...saves].map(([key, entries]) => jsonEntry(key, entries)),
       onStored: () => {
+        for (const key of mergedKeys) this.supersede(key);
         for (const [key, entries] of saves) this.saves.set(key, entries);
         const entries = this.entries.concat(added);
         this.entries = added.some(({ resent }) => resent) ? resentFirst(entries) : entries;
@@ -126,10 +147,36 @@ export class QueueStore {
     const spent = [...this.saves].filter(([, save]) => !save.some((e) => waiting.has(e.order)));
     await this.pardon([...this.rejections.keys()].filter((order) => !waiting.has(order)));
     const keys = spent.map(([key]) => key);
-    if (!(await sweep(this.partition.store, keys))) return;
+    // A done mark must outlive every key that holds its operation.
+    if (!(await this.removeSupersededKeys()) || !(await sweep(this.partition.store, keys))) return;
     for (const [key, save] of spent) {
       this.saves.delete(key);
       for (const { order } of save) this.done.delete(order);
     }
+  }
+
+  /** Resolves with false if the removal failed. */
+  async removeSupersededKeys(): Promise<boolean> {
+    const keys = [...this.supersededKeys];
+    if (keys.length > 0 && !(await sweep(this.partition.store, keys))) return false;
+    for (const key of keys) this.supersededKeys.delete(key);
+    return true;
+  }
+
+  /** The small keys to merge into the key of a Save of `addedCount` operations. */
+  private findKeysToMerge(addedCount: number): string[] {
+    const smallKeys: string[] = [];
+    let operationCount = addedCount;
+    this.saves.forEach((entries, key) => {
+      if (entries.length >= MERGE_THRESHOLD) return;
+      smallKeys.push(key);
+      operationCount += entries.length;
+    });
+    return addedCount > 0 && operationCount >= MERGE_THRESHOLD ? smallKeys : [];
+  }
+
+  private supersede(key: string): void {
+    this.saves.delete(key);
+    this.supersededKeys.add(key);
   }
 }

@@ -21,6 +21,8 @@ export interface SyncContext {
   stages: WeakMap<Queued, Stage>;
   /** Publishes the sites, the drafts and the queue. */
   showData(): void;
+  /** The same, for when the queue has only gained its last `addedCount` entries. */
+  showSave(addedCount: number): void;
   showDrafts(): void;
   /** Publishes the queue and the state of sync. */
   showProgress(): void;

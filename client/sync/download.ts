@@ -4,7 +4,7 @@ import { absentSite, type SiteData } from '@shared/rules/siteData';
 
 import { carriesFile, type SyncContext } from './context';
 import type { PhotoLibrary } from './photoLibrary';
-import { wordOperation } from './preview';
+import { createOperation } from './preview';
 import { hasCode } from './problem';
 import { lostWork } from './recovery';
 import { coveredBy, deliveredOf } from './settle';
@@ -62,7 +62,7 @@ export async function recoverSite(
       const queued = storage.queue.entries.map(({ operation }) => operation);
       const unsent = lostWork({ held, restored, user: replica.user, queued, photoIds })
         .map((intent): Unsent => {
-          const operation = wordOperation(siteId, intent, moment);
+          const operation = createOperation(siteId, intent, moment);
           const onlyThumbnail = carriesFile({ operation }) && !originals.has(intent.entityId);
           const subject = subjectOf(held, operation);
           return { operation, siteId, savedAt: moment.savedAt, subject, resent: { onlyThumbnail } };

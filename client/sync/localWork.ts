@@ -18,19 +18,19 @@ export class LocalWork {
 
   /** One atomic write, which also clears the form's draft. If it throws, nothing has changed. */
   async save(siteId: string, intents: Intent[], draftName?: string): Promise<void> {
-    const { adapters, storage, replica, showData } = this.context;
+    const { adapters, storage, replica, showSave } = this.context;
     await storage.inTurn(async () => {
-      const absent = absentSite(siteId);
-      const site = (await replica.load(siteId)) ?? { confirmed: absent, visible: absent };
+      const visible = (await replica.load(siteId))?.visible ?? absentSite(siteId);
       const moment = { savedAt: adapters.clock.now(), newId: () => adapters.newId() };
-      const { data, unsent } = previewSave(site.visible, intents, replica.viewer, moment);
+      const { draft, unsent } = previewSave(visible, intents, replica.viewer, moment);
       const writes: Write[] = [storage.queue.add(unsent)];
       if (draftName) writes.push(storage.drafts.set(draftName, null));
       await storage.commit(...writes);
       this.photos.markSaved(intents.map(({ entityId }) => entityId));
-      replica.show({ confirmed: site.confirmed, visible: data });
-      showData();
+      replica.applySave(draft);
+      showSave(unsent.length);
     });
+    void storage.queue.removeSupersededKeys();
     this.onSyncNeeded();
   }
 
@@ -62,7 +62,7 @@ export class LocalWork {
       const photoIds = gone.filter(carriesFile).map((entry) => entry.operation.entityId);
       await this.photos.discard(photoIds.map((id) => ({ id, siteId })));
     });
-    if (rejection.ofFile) {
+    if (rejection.ofFile && operation.entity === 'photo') {
       // The server has its record. That stays only where the rules keep it, as a repair's last photo.
       const payload = { deficiencyId: String(operation.payload.deficiencyId) };
       await this.save(siteId, [deletion('photo', operation.entityId, 0, payload)]).catch(() => {});

@@ -1,13 +1,14 @@
 /** Shows unsent operations over confirmed records, by the same rules that the server runs. */
 import type { Queued, QueueStore, Unsent } from '@/storage/queueStore';
 import { applyOperation, type Outcome } from '@shared/rules/apply';
+import { validateOperation } from '@shared/rules/apply/validate';
 import { isWorse } from '@shared/rules/blocking';
 import { HeldBack, isCreation } from '@shared/rules/dependencies';
 import type { Actor } from '@shared/rules/permissions';
 import { Refusal } from '@shared/rules/refusals';
 import { findFinding, type SiteData } from '@shared/rules/siteData';
 import { SiteDraft } from '@shared/rules/siteDraft';
-import type { Intent, Operation, Payload } from '@shared/schema/operations';
+import type { Intent, Operation, Payload, ValidOperation } from '@shared/schema/operations';
 
 import { subjectOf } from './subject';
 
@@ -61,11 +62,13 @@ export interface Moment {
   newId(): string;
 }
 
-export function wordOperation(siteId: string, intent: Intent, moment: Moment): Operation {
+/** Throws a `Refusal` if the payload of `intent` is invalid. */
+export function createOperation(siteId: string, intent: Intent, moment: Moment): ValidOperation {
+  const { entity, entityId, op, baseVersion } = intent;
   const given = Object.entries(intent.payload).filter(([, value]) => value !== undefined);
   const updatedAt = new Date(moment.savedAt).toISOString();
   const payload = { updatedAt, ...Object.fromEntries(given), siteId };
-  return { ...intent, id: moment.newId(), payload };
+  return validateOperation({ id: moment.newId(), entity, entityId, op, baseVersion, payload });
 }
 
 /** Tries a Save on what the user sees. Throws the `Refusal` of any part that the rules refuse. */
@@ -74,16 +77,16 @@ export function previewSave(
   intents: Intent[],
   viewer: Viewer,
   moment: Moment,
-): { data: SiteData; unsent: Unsent[] } {
+): { draft: SiteDraft; unsent: Unsent[] } {
   const draft = new SiteDraft(visible);
   const siteId = visible.site.id;
   const { savedAt } = moment;
   const unsent = intents.map((intent) => {
-    const operation = wordOperation(siteId, intent, moment);
+    const operation = createOperation(siteId, intent, moment);
     const outcome = apply(draft, { operation, savedAt }, viewer);
     if (outcome.result === 'rejected') throw outcome.refusal;
     if (isCreation(operation) && outcome.changes.length === 0) throw new Refusal('id_taken');
     return { operation, siteId, savedAt, subject: subjectOf(draft.data, operation) };
   });
-  return { data: draft.data, unsent };
+  return { draft, unsent };
 }

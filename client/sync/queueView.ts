@@ -17,13 +17,16 @@ function itemOf(entry: Queued, standing: Standing): QueueItem {
   const last = shown.get(entry);
   if (last?.state === standing.state && last.problem === standing.problem) return last;
   const { operation, siteId, savedAt, subject } = entry;
-  const item = { operation, siteId, savedAt, subject, ...standing };
+  const { state, attempts, nextAt, problem } = standing;
+  const item = { operation, siteId, savedAt, subject, state, attempts, nextAt, problem };
   shown.set(entry, item);
   return item;
 }
 
+/** `entries` must include every rejected entry that precedes one of them. */
 export function viewQueue(
   { storage, stages }: SyncContext,
+  entries: readonly Queued[],
   retryOf: (entry: Queued) => Retry | null,
 ): QueueItem[] {
   const held = new HeldBack();
@@ -46,7 +49,7 @@ export function viewQueue(
     return retry ? { ...retry, state: retry.nextAt === null ? 'failed' : 'retrying' } : PENDING;
   }
 
-  return storage.queue.entries
+  return entries
     .filter((entry) => stages.get(entry) !== 'delivered')
     .map((entry) => itemOf(entry, standingOf(entry)));
 }

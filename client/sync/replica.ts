@@ -2,15 +2,20 @@ import type { UserStorage } from '@/storage/userStorage';
 import type { EngineState } from '@/types/engine';
 import { isCreation } from '@shared/rules/dependencies';
 import { absentSite, isAbsent, type SiteData } from '@shared/rules/siteData';
+import type { SiteDraft } from '@shared/rules/siteDraft';
+import { summarizeDraft } from '@shared/rules/summary';
 import type { User } from '@shared/schema/accounts';
+import type { SiteCard } from '@shared/schema/sync';
 
 import { withUnsentWork, type Viewer } from './preview';
-import { conflictsOf, siteEntries } from './siteFacts';
+import { conflictsOf, getSiteCard, siteEntries } from './siteFacts';
 
 export interface LoadedSite {
   confirmed: SiteData;
   /** Confirmed records with the unsent operations replayed over them. */
   visible: SiteData;
+  /** Summarizes `visible`. */
+  card: SiteCard;
 }
 
 /** The sites in memory: the open one, and those with unsent work or conflicts. */
@@ -53,12 +58,21 @@ export class Replica {
 
   confirm(confirmed: SiteData): LoadedSite {
     const visible = withUnsentWork(confirmed, this.storage.queue, this.viewer);
-    return this.show({ confirmed, visible });
+    const site = { confirmed, visible, card: getSiteCard(visible) };
+    this.loaded.set(confirmed.site.id, site);
+    return site;
   }
 
-  show(site: LoadedSite): LoadedSite {
-    this.loaded.set(site.confirmed.site.id, site);
-    return site;
+  /** `draft` holds a stored Save over the site's visible data, or over an absent site. */
+  applySave(draft: SiteDraft): void {
+    const { site } = draft.data;
+    const previous = this.loaded.get(site.id);
+    const { openCounts, lastInspectionAt } = summarizeDraft(draft, previous?.card.openCounts);
+    this.loaded.set(site.id, {
+      confirmed: previous?.confirmed ?? draft.base,
+      visible: draft.data,
+      card: { openCounts, lastInspectionAt, ...site },
+    });
   }
 
   /** After operations were rejected or discarded, or the user's role changed. */
@@ -81,10 +95,12 @@ export class Replica {
   }
 
   view(): Pick<EngineState, 'sites' | 'siteData' | 'conflicts'> {
-    const visible = [...this.loaded.values()].map((site) => site.visible);
+    const loaded = [...this.loaded.values()];
+    const visible = loaded.map((site) => site.visible);
+    const cards = loaded.map((site) => site.card);
     const standing = visible.filter(({ site }) => !site.deleted);
     return {
-      sites: siteEntries(this.storage, visible),
+      sites: siteEntries(this.storage, cards),
       siteData: Object.fromEntries(standing.map((data) => [data.site.id, data])),
       conflicts: visible.flatMap((data) => conflictsOf(data, this.user.id)),
     };

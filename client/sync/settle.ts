@@ -36,6 +36,7 @@ export function coveredBy(
   const suppliedByOthers = storage.queue.entries.filter(
     ({ order, operation }) =>
       storage.queue.rejections.get(order)?.ofFile &&
+      operation.entity === 'photo' &&
       findFinding(confirmed, String(operation.payload.deficiencyId))?.photos.some(
         ({ id, remoteKey }) => id === operation.entityId && remoteKey,
       ),
@@ -47,7 +48,10 @@ export function coveredBy(
 function isLostByServer(confirmed: SiteData, { operation }: Queued): boolean {
   const { id, entity, entityId, payload } = operation;
   if (entity !== 'deficiency' && entity !== 'photo') return false;
-  const finding = findFinding(confirmed, String(payload.deficiencyId ?? entityId));
+  const finding = findFinding(
+    confirmed,
+    entity === 'photo' ? String(payload.deficiencyId) : entityId,
+  );
   if (!finding) return true;
   const isEdit = entity === 'deficiency' && !isCreation(operation);
   return isEdit && !finding.history.some((entry) => entry.id === id);

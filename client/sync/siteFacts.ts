@@ -23,7 +23,7 @@ export function receivedPhotos({ contents }: SiteData): ReceivedPhoto[][] {
   return [...contents.values()].map(({ findings }) => receivedInRow(findings));
 }
 
-const cardOf = memoByIdentity((data: SiteData): SiteCard => ({
+export const getSiteCard = memoByIdentity((data: SiteData): SiteCard => ({
   ...data.site,
   ...summarizeSite(data),
 }));
@@ -36,23 +36,22 @@ export function conflictsOf(data: SiteData, userId: string): ConflictItem[] {
 
 export function factsOf(data: SiteData, userId: string): Omit<CopyFacts, 'cursor' | 'syncedAt'> {
   return {
-    card: cardOf(data),
+    card: getSiteCard(data),
     hasConflicts: conflictsOf(data, userId).length > 0,
     photoCount: receivedPhotos(data).reduce((sum, row) => sum + row.length, 0),
   };
 }
 
 /** Each site from the freshest source: what is on screen, else its copy, else the server's list. */
-export function siteEntries(storage: UserStorage, visible: SiteData[]): SiteEntry[] | null {
+export function siteEntries(storage: UserStorage, visibleCards: SiteCard[]): SiteEntry[] | null {
   const { listing } = storage.cards;
   const entries = new Map<string, SiteEntry>();
   for (const card of listing?.cards ?? []) entries.set(card.id, { card, copy: null });
   for (const { card, syncedAt } of storage.copies.facts.values()) {
     entries.set(card.id, { card, copy: { syncedAt } });
   }
-  for (const data of visible) {
-    const copy = entries.get(data.site.id)?.copy ?? { syncedAt: null };
-    entries.set(data.site.id, { card: cardOf(data), copy });
+  for (const card of visibleCards) {
+    entries.set(card.id, { card, copy: entries.get(card.id)?.copy ?? { syncedAt: null } });
   }
   if (!listing && entries.size === 0) return null;
   return [...entries.values()].filter(({ card }) => !card.deleted);

@@ -2,6 +2,7 @@ import pLimit from 'p-limit';
 
 import type { Queued } from '@/storage/queueStore';
 import type { Retry } from '@/types/engine';
+import type { Operation } from '@shared/schema/operations';
 
 import { Backoff } from './backoff';
 import type { SyncContext } from './context';
@@ -80,7 +81,7 @@ export class Uploads {
 
   private async upload(entry: Queued): Promise<void> {
     const { api, stages, showProgress } = this.context;
-    const { entityId: id, payload } = entry.operation;
+    const { entityId: id, payload }: Operation = entry.operation;
     stages.set(entry, 'uploading');
     showProgress();
     const size = entry.resent?.onlyThumbnail ? 'thumb' : 'full';

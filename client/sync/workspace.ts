@@ -1,6 +1,7 @@
+import type { Queued } from '@/storage/queueStore';
 import { openUserStorage, type UserStorage } from '@/storage/userStorage';
 import type { EngineAdapters, SubscriptionStatus } from '@/types/adapters';
-import type { Account, EngineState, Publish } from '@/types/engine';
+import type { Account, EngineState, Publish, QueueItem } from '@/types/engine';
 import type { User } from '@shared/schema/accounts';
 
 import { Api } from './api';
@@ -73,6 +74,7 @@ export class Workspace {
       replica: new Replica(storage, user),
       stages: new WeakMap(),
       showData: () => publish(this.view()),
+      showSave: (addedCount) => publish(this.viewAfterSave(addedCount)),
       showDrafts: () => publish({ drafts: storage.drafts.all }),
       showProgress: () => publish(this.progress()),
       showDownload: (siteId, download) => {
@@ -172,10 +174,26 @@ export class Workspace {
     await this.photos.sweep(siteId);
   }
 
+  /** Appends to the published queue, so that a Save does not examine every earlier entry. */
+  private viewAfterSave(addedCount: number): Partial<EngineState> {
+    const { replica, storage } = this.context;
+    const { entries, rejections } = storage.queue;
+    // An earlier rejection may hold the new entries back.
+    if (rejections.size > 0) return this.view();
+    const addedItems = this.viewEntries(entries.slice(entries.length - addedCount));
+    const queue = this.host.state().queue.concat(addedItems);
+    return { queue, drafts: storage.drafts.all, ...replica.view() };
+  }
+
+  private viewEntries(entries: readonly Queued[]): QueueItem[] {
+    const { retry } = this.scheduler.backoff;
+    return viewQueue(this.context, entries, (entry) => this.uploads.retryOf(entry) ?? retry);
+  }
+
   private progress(): Pick<EngineState, 'queue' | 'sentCount' | 'sync'> {
     const { scheduler, uploads, context, host } = this;
     const { retry } = scheduler.backoff;
-    const queue = viewQueue(context, (entry) => uploads.retryOf(entry) ?? retry);
+    const queue = this.viewEntries(context.storage.queue.entries);
     const isRunning = scheduler.running !== null || uploads.isRunning;
     const before = host.state();
     const newlySent = Math.max(0, before.queue.length - queue.length);

@@ -7,10 +7,15 @@ export function uuids(ids: Iterable<string>): SQL {
   return sql`${sql.param([...ids])}::uuid[]`;
 }
 
-/** Undefined for no values, so that `or` and `readRecords` leave it out. */
+/**
+ * Undefined for no values, so that `or` and `readRecords` leave it out. The subquery hides the
+ * list from the planner, which would estimate each value and then scan the whole table.
+ */
 export function isAnyOf(column: PgColumn, values: Iterable<string>): SQL | undefined {
   const list = [...values];
-  return list.length > 0 ? sql`${column} = any(${sql.param(list)})` : undefined;
+  if (list.length === 0) return undefined;
+  const listType = sql.raw(`${column.getSQLType()}[]`);
+  return sql`${column} = any((select ${sql.param(list)}::${listType})::${listType})`;
 }
 
 export function insertRows(

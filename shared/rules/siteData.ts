@@ -13,6 +13,43 @@ export interface Finding extends Deficiency {
   history: readonly HistoryEntry[];
 }
 
+/** Copies field by field, which is several times faster than a rest pattern or `Object.assign`. */
+export function copyDeficiency(source: Deficiency): Deficiency {
+  return {
+    id: source.id,
+    siteId: source.siteId,
+    version: source.version,
+    updatedAt: source.updatedAt,
+    bayId: source.bayId,
+    locationId: source.locationId,
+    componentType: source.componentType,
+    componentPosition: source.componentPosition,
+    priority: source.priority,
+    description: source.description,
+    recommendedAction: source.recommendedAction,
+    inspectionId: source.inspectionId,
+    status: source.status,
+    dismissReason: source.dismissReason,
+    needsReview: source.needsReview,
+    prioritySince: source.prioritySince,
+    createdBy: source.createdBy,
+    createdByName: source.createdByName,
+    createdAt: source.createdAt,
+  };
+}
+
+/** Extends `deficiency` in place, so it must not be shared. */
+export function attachDetails(
+  deficiency: Deficiency,
+  photos: readonly Photo[],
+  history: readonly HistoryEntry[],
+): Finding {
+  const finding = deficiency as Finding;
+  finding.photos = photos;
+  finding.history = history;
+  return finding;
+}
+
 export interface RowContent {
   /** By index, and only those that were ever edited. */
   bays: ReadonlyMap<number, Bay>;

@@ -4,8 +4,10 @@ import type { PalletLocation } from '../schema/layout';
 import type { Change } from '../schema/records';
 import { bayIndexOf, placeOf, rowKeyOf, slotOf } from './ids';
 import {
+  attachDetails,
   contentOf,
   copyContents,
+  copyDeficiency,
   findFinding,
   findingIndexOf,
   slotIndex,
@@ -29,9 +31,10 @@ function byTimeTaken(a: Photo, b: Photo): number {
  */
 export class SiteDraft {
   readonly data: SiteData;
+  readonly changedRowKeys: string[] = [];
   private readonly copies = new Set<object>();
 
-  constructor(base: SiteData) {
+  constructor(readonly base: SiteData) {
     this.data = { ...base };
   }
 
@@ -99,22 +102,21 @@ export class SiteDraft {
     const { id, bayId } = deficiency;
     const before = findFinding(this.data, id);
     if (before && before.bayId !== bayId) this.ownFindings(before.bayId).delete(id);
-    const details = { photos: before?.photos ?? [], history: before?.history ?? [] };
-    // V8 is several times slower at a spread that is followed by new keys.
-    this.putFinding(Object.assign({}, deficiency, details));
+    this.putFinding(deficiency, before?.photos ?? [], before?.history ?? []);
   }
 
   private putPhoto(photo: Photo): void {
     const finding = this.parentOf(photo);
     const photos = finding.photos.filter(({ id }) => id !== photo.id);
     if (!photo.deleted) photos.push(photo);
-    this.putFinding({ ...finding, photos: photos.sort(byTimeTaken) });
+    this.putFinding(finding, photos.sort(byTimeTaken), finding.history);
   }
 
   private putHistory(entry: HistoryEntry): void {
     const finding = this.parentOf(entry);
     const history = [...finding.history.filter(({ id }) => id !== entry.id), entry];
-    this.putFinding({ ...finding, history: history.sort((a, b) => a.version - b.version) });
+    history.sort((a, b) => a.version - b.version);
+    this.putFinding(finding, finding.photos, history);
   }
 
   private parentOf({ deficiencyId }: Photo | HistoryEntry): Finding {
@@ -123,7 +125,12 @@ export class SiteDraft {
     return finding;
   }
 
-  private putFinding(finding: Finding): void {
+  private putFinding(
+    deficiency: Deficiency,
+    photos: readonly Photo[],
+    history: readonly HistoryEntry[],
+  ): void {
+    const finding = attachDetails(copyDeficiency(deficiency), photos, history);
     this.ownFindings(finding.bayId).set(finding.id, finding);
     findingIndexOf(this.data.contents).set(finding.id, finding.bayId);
   }
@@ -137,7 +144,9 @@ export class SiteDraft {
     return this.own(contentOf(this.data, idInRow), (shared) => {
       const content = { ...shared };
       const contents = this.own(this.data.contents, copyContents) as Map<string, RowContent>;
-      this.data.contents = contents.set(rowKeyOf(idInRow), content);
+      const rowKey = rowKeyOf(idInRow);
+      this.data.contents = contents.set(rowKey, content);
+      this.changedRowKeys.push(rowKey);
       return content;
     });
   }

@@ -4,10 +4,12 @@ import { cleanText, countCharacters } from '../rules/text';
 
 export const id = z.uuid().toLowerCase();
 
+const NORMALIZED_TIME = /:\d\d\.\d{3}Z$/;
+
 /** Always UTC with milliseconds, so that two times compare as strings. */
 export const time = z.iso
   .datetime({ offset: true, abort: true })
-  .overwrite((value) => new Date(value).toISOString());
+  .overwrite((value) => (NORMALIZED_TIME.test(value) ? value : new Date(value).toISOString()));
 
 export const version = z.int32().min(0);
 
@@ -28,6 +30,16 @@ export function count(limits: { min: number; max: number }): z.ZodInt {
 
 export function measure(limits: { min: number; max: number }): z.ZodNumber {
   return z.number().min(limits.min).max(limits.max);
+}
+
+/** Accepts any JSON object without visiting or copying its properties, as `z.record` would. */
+export function uncheckedObject<Value = unknown>(): z.ZodType<Record<string, Value>> {
+  return z
+    .custom<Record<string, Value>>(
+      (value) => typeof value === 'object' && value !== null && !Array.isArray(value),
+      'Must be an object',
+    )
+    .meta({ type: 'object' });
 }
 
 /** What every record that travels by sync has. A site's `siteId` is its own id. */

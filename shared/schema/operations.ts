@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { deficiencyActions, deficiencyFields, photoFields } from './deficiency';
-import { id, time, version } from './fields';
+import { id, time, uncheckedObject, version } from './fields';
 import { bayCheckFields, inspectionFields } from './inspection';
 import { bayFields, palletLocationFields, rackRowFields, siteFields } from './layout';
 
@@ -35,7 +35,7 @@ export const operationSchema = z.object({
   entity: z.object(payloadSchemas).keyof(),
   entityId: id,
   op: z.enum(['upsert', 'delete']),
-  payload: z.preprocess((given) => given ?? {}, z.record(z.string(), z.unknown())).default({}),
+  payload: z.preprocess((given) => given ?? {}, uncheckedObject()).default({}),
   baseVersion: version,
 });
 export type Operation = z.infer<typeof operationSchema>;
@@ -47,6 +47,9 @@ export type Intent = {
     payload: Payload<E>;
   };
 }[WritableEntity];
+
+/** An operation whose payload has passed its entity's schema. */
+export type ValidOperation = Intent & Pick<Operation, 'id'>;
 
 /** `baseVersion` is the version that the user saw, and 0 for a new record. */
 export function upsert<E extends WritableEntity>(

@@ -1,3 +1,6 @@
+// As in server/index.ts, so that malformed input meets the compiled schemas.
+import 'zod/compile';
+
 import fc from 'fast-check';
 import { afterAll, expect, it } from 'vitest';
 

@@ -1,13 +1,14 @@
 import { randomUUID } from 'node:crypto';
 
 import type { SubscriptionStatus } from '@/types/adapters';
-import { applyOperation } from '@shared/rules/apply';
 import { packSite } from '@shared/rules/packing';
 import { canSeeSite } from '@shared/rules/permissions';
 import { absentSite, findFinding } from '@shared/rules/siteData';
 import { SiteDraft, withChanges } from '@shared/rules/siteDraft';
 import { summarizeSite } from '@shared/rules/summary';
 import { ROLES } from '@shared/schema/accounts';
+
+import { applyUnvalidated } from './applyUnvalidated';
 
 export function settableSubscription(status = 'active') {
   const subscription = { status, getStatus: async () => subscription.status };
@@ -44,7 +45,7 @@ export function memoryBackend(clock) {
     const draft = new SiteDraft(sites.get(siteId)?.data ?? absentSite(siteId));
     const server = { stamps, newId: randomUUID };
     const context = { actor, deviceId, now: clock.now(), clockOffsetMs: 0, server };
-    const { result, changes, refusal } = applyOperation(draft, operation, context);
+    const { result, changes, refusal } = applyUnvalidated(draft, operation, context);
     if (changes) store(siteId, changes);
     return { id, result, code: refusal?.code, reason: refusal?.message };
   }

@@ -1,19 +1,18 @@
 import { randomUUID } from 'node:crypto';
-import { eq, getTableColumns, sql } from 'drizzle-orm';
+import { eq, getTableColumns } from 'drizzle-orm';
 
 import { applyOperation, type ApplyContext } from '@shared/rules/apply';
 import { stampKey } from '@shared/rules/apply/stamps';
 import { HeldBack } from '@shared/rules/dependencies';
 import { canSeeSite } from '@shared/rules/permissions';
 import { Refusal } from '@shared/rules/refusals';
-import { absentSite, type SiteData } from '@shared/rules/siteData';
+import { absentSite } from '@shared/rules/siteData';
 import { SiteDraft } from '@shared/rules/siteDraft';
-import { summarizeSite } from '@shared/rules/summary';
-import { PRIORITIES } from '@shared/schema/deficiency';
+import { summarizeDraft } from '@shared/rules/summary';
 import type { Change } from '@shared/schema/records';
-import type { PushResult, SiteSummary } from '@shared/schema/sync';
+import type { PushResult } from '@shared/schema/sync';
 
-import { insertRows, uuids } from '../../db/bulk';
+import { insertRows, isAnyOf } from '../../db/bulk';
 import type { Queries } from '../../db/connection';
 import { organizations } from '../../db/schema/accounts';
 import { operations } from '../../db/schema/sync';
@@ -28,7 +27,7 @@ type Receipt = typeof operations.$inferSelect;
 
 /** One push inside its transaction: open it, settle each step in order, then write. */
 export class Batch {
-  private readonly sites = new Map<string, { before: SiteData; draft: SiteDraft }>();
+  private readonly drafts = new Map<string, SiteDraft>();
   private readonly context: ApplyContext;
   private readonly heldBack = new HeldBack();
   private readonly newReceipts: Receipt[] = [];
@@ -64,8 +63,8 @@ export class Batch {
       if (stamps) commit.stamps.set(stampKey(change.entity, change.record.id), stamps);
       batch.noteRemoval(change);
     });
-    for (const before of [...absent.map(absentSite), ...loaded]) {
-      batch.sites.set(before.site.id, { before, draft: new SiteDraft(before) });
+    for (const data of [...absent.map(absentSite), ...loaded]) {
+      batch.drafts.set(data.site.id, new SiteDraft(data));
     }
     return batch;
   }
@@ -79,14 +78,15 @@ export class Batch {
 
   /** Whether the sender may see a site that one of the steps is in. */
   isOpen(siteId: string): boolean {
-    const site = this.sites.get(siteId)?.draft.data.site;
+    const site = this.drafts.get(siteId)?.data.site;
     return site !== undefined && canSeeSite(this.context.actor, site);
   }
 
   async write(): Promise<void> {
     if (this.newReceipts.length === 0) return;
-    for (const [id, { before, draft }] of this.sites) {
-      this.commit.summaryChanges.set(id, summaryChange(before, draft.data));
+    // What was not loaded did not change, so a draft's difference holds for its whole site.
+    for (const [id, draft] of this.drafts) {
+      this.commit.summaryChanges.set(id, summarizeDraft(draft));
     }
     await this.commit.write(insertRows(operations, getTableColumns(operations), this.newReceipts));
   }
@@ -105,7 +105,7 @@ export class Batch {
   }
 
   private apply({ valid, siteId, refusal }: Step): Receipt['result'] | Refusal {
-    const draft = siteId ? this.sites.get(siteId)?.draft : undefined;
+    const draft = siteId ? this.drafts.get(siteId) : undefined;
     if (siteId && !draft) return new Refusal('site_forbidden');
     if (valid && this.heldBack.holds(valid)) return new Refusal('held_back');
     if (!valid || !draft) return refusal ?? new Refusal('not_found');
@@ -131,18 +131,8 @@ export class Batch {
 }
 
 async function readReceipts(db: Queries, steps: readonly Step[]): Promise<Map<string, Receipt>> {
-  const ids = uuids(steps.flatMap(({ operation }) => operation?.id ?? []));
-  const receipts = await db
-    .select()
-    .from(operations)
-    .where(sql`${operations.id} = any(${ids})`);
+  const ids = steps.flatMap(({ operation }) => operation?.id ?? []);
+  const isInBatch = isAnyOf(operations.id, ids);
+  const receipts = isInBatch ? await db.select().from(operations).where(isInBatch) : [];
   return new Map(receipts.map((receipt) => [receipt.id, receipt]));
-}
-
-/** What was not loaded did not change, so the difference over the rest holds for the whole site. */
-function summaryChange(before: SiteData, after: SiteData): SiteSummary {
-  const { openCounts } = summarizeSite(before);
-  const change = summarizeSite(after);
-  for (const priority of PRIORITIES) change.openCounts[priority] -= openCounts[priority];
-  return change;
 }

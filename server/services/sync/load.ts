@@ -53,14 +53,18 @@ export async function loadSites(
     inspection: isAnyOf(inspection.id, needs.inspections),
     bayCheck: isAnyCheckOf(needs.checks),
     deficiency: isAnyOf(deficiency.id, needs.findings),
-    photo: isAnyOf(photo.deficiencyId, needs.findings),
-    history: isAnyOf(history.deficiencyId, needs.findings),
     conflict: isAnyOf(conflict.id, needs.conflicts),
     ...withBaysAndRows([...needs.places]),
   });
 
-  const baysOfFindings = (named.deficiency ?? []).map(({ bayId }) => bayId);
-  const around = await load(withBaysAndRows(baysOfFindings.filter((id) => !needs.places.has(id))));
+  const storedFindings = named.deficiency ?? [];
+  const findingIds = storedFindings.map(({ id }) => id);
+  const bayIds = storedFindings.map(({ bayId }) => bayId);
+  const around = await load({
+    photo: isAnyOf(photo.deficiencyId, findingIds),
+    history: isAnyOf(history.deficiencyId, findingIds),
+    ...withBaysAndRows(bayIds.filter((id) => !needs.places.has(id))),
+  });
 
   await load({
     bay: startsWithAny(bay.id, needs.branches),

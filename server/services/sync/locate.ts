@@ -4,12 +4,13 @@ import { sql } from 'drizzle-orm';
 import { stampKey } from '@shared/rules/apply/stamps';
 import { checkIdOf, rowKeyOf } from '@shared/rules/ids';
 import { Refusal } from '@shared/rules/refusals';
+import type { ValidOperation } from '@shared/schema/operations';
 import type { Entity } from '@shared/schema/records';
 
 import { isAnyOf } from '../../db/bulk';
 import type { Queries } from '../../db/connection';
-import { ENTITIES, siteColumn, TABLES } from '../../db/records';
-import type { Step, ValidOperation } from './steps';
+import { siteColumn, TABLES } from '../../db/records';
+import type { Step } from './steps';
 
 /** A row goes by its key, which its bays and locations share. */
 type Reference = [entity: Entity, key: string];
@@ -101,14 +102,18 @@ async function readHomes(
   db: Queries,
   references: readonly (Reference | undefined)[],
 ): Promise<Map<string, Home>> {
-  const lookups = ENTITIES.flatMap((entity) => {
+  const keysByEntity = new Map<Entity, Set<string>>();
+  for (const reference of references) {
+    if (!reference) continue;
+    const [entity, key] = reference;
+    keysByEntity.set(entity, (keysByEntity.get(entity) ?? new Set<string>()).add(key));
+  }
+  const lookups = [...keysByEntity].map(([entity, keys]) => {
     const column = entity === 'rackRow' ? TABLES.rackRow.rowKey : TABLES[entity].id;
-    const keys = references.flatMap((reference) => (reference?.[0] === entity ? reference[1] : []));
-    if (keys.length === 0) return [];
     return sql`
       select ${entity} as entity, ${column}::text as key, ${siteColumn(entity)} as "siteId",
         ${sql.raw(PARENT_IDS[entity] ?? 'null::json')} as "parentIds"
-      from ${TABLES[entity]} where ${isAnyOf(column, new Set(keys))}`;
+      from ${TABLES[entity]} where ${isAnyOf(column, keys)}`;
   });
   if (lookups.length === 0) return new Map();
   const { rows } = await db.execute<Pick<Home, keyof Home> & { entity: Entity; key: string }>(

@@ -1,7 +1,5 @@
 import { rowKeyOf } from '@shared/rules/ids';
-import type { Payload } from '@shared/schema/operations';
-
-import type { ValidOperation } from './steps';
+import type { Payload, ValidOperation } from '@shared/schema/operations';
 
 /** The fields of a row whose change reaches nothing beneath it. */
 const OUTER_FIELDS = new Set([

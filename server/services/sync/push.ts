@@ -1,7 +1,6 @@
-import { sql } from 'drizzle-orm';
-
 import { stampKey } from '@shared/rules/apply/stamps';
 import { isPartyTo } from '@shared/rules/conflicts';
+import type { ValidOperation } from '@shared/schema/operations';
 import type { Change } from '@shared/schema/records';
 import type { PushResult } from '@shared/schema/sync';
 
@@ -12,10 +11,9 @@ import { asChanges, ENTITIES, readRecords, TABLES } from '../../db/records';
 import { Batch, type Sender } from './batch';
 import { identityOf } from './commit';
 import { isAnyCheckOf } from './load';
-import { parseStep, type ValidOperation } from './steps';
+import { parseStep } from './steps';
 
 const MAX_ATTEMPTS = 5;
-const SMALL_BATCH = 20;
 
 export interface Push extends Sender {
   /** As they were sent. Each is checked alone, so that a bad one never fails the rest. */
@@ -39,8 +37,6 @@ export async function push(db: Database, request: Push): Promise<PushResult[]> {
 async function applyBatch(db: Queries, request: Push): Promise<PushResult[]> {
   const { operations, withRecords, ...sender } = request;
   const steps = operations.map(parseStep);
-  // At the default cost, PostgreSQL scans a whole table rather than look up hundreds of keys.
-  if (steps.length > SMALL_BATCH) await db.execute(sql`set local random_page_cost = 1`);
   const batch = await Batch.open(db, sender, steps);
   const results = steps.map((step) => batch.settle(step));
   await batch.write();

@@ -1,16 +1,8 @@
 import { z } from 'zod';
 
-import { parseOrRefuse } from '@shared/rules/apply/edit';
+import { parseOrRefuse, validateOperation } from '@shared/rules/apply/validate';
 import { Refusal } from '@shared/rules/refusals';
-import {
-  operationSchema,
-  payloadSchemas,
-  type Intent,
-  type Operation,
-} from '@shared/schema/operations';
-
-/** An operation whose payload has passed its entity's schema. */
-export type ValidOperation = Intent & Pick<Operation, 'id'>;
+import { operationSchema, type Operation, type ValidOperation } from '@shared/schema/operations';
 
 /** One element of a batch, on its way to a result. */
 export interface Step {
@@ -31,11 +23,9 @@ export function parseStep(sent: unknown): Step {
   const step: Step = { sentId: withId.parse(sent).id };
   try {
     step.operation = parseOrRefuse(operationSchema, sent);
-    const schema: z.ZodType = payloadSchemas[step.operation.entity];
-    const payload = parseOrRefuse(schema, step.operation.payload);
     // Deletes are soft, so a record that is sent with the flag asks for one too.
-    const op = step.operation.payload.deleted === true ? 'delete' : step.operation.op;
-    step.operation = step.valid = { ...step.operation, op, payload } as ValidOperation;
+    if (step.operation.payload.deleted === true) step.operation.op = 'delete';
+    step.valid = validateOperation(step.operation);
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
     step.refusal = error;

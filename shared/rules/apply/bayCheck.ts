@@ -1,21 +1,21 @@
-import { bayCheckFields, CHECK_RESULTS, type BayCheck } from '../../schema/inspection';
+import { CHECK_RESULTS, type BayCheck } from '../../schema/inspection';
 import type { Payload } from '../../schema/operations';
 import { bayIndexOf, checkIdOf } from '../ids';
 import { checkResultOf } from '../inspections';
 import { Refusal } from '../refusals';
 import { contentOf } from '../siteData';
-import { parseOrRefuse, type Edit } from './edit';
+import type { Edit } from './edit';
 import { requireRowOf } from './placeRecords';
-
-const checkKey = bayCheckFields.pick({ inspectionId: true, bayId: true });
+import { requireFields } from './validate';
 
 type CheckKey = Pick<BayCheck, 'inspectionId' | 'bayId'>;
 type Check = CheckKey & Pick<BayCheck, 'result' | 'checkedAt'> & { id?: string };
 
 export function upsertCheck(edit: Edit, payload: Payload<'bayCheck'>): void {
+  requireFields(payload, ['inspectionId', 'bayId', 'result']);
+  const { inspectionId, bayId, result } = payload;
   const checkedAt = edit.trueTime(payload.checkedAt);
-  const check = parseOrRefuse(bayCheckFields, { ...payload, checkedAt });
-  raiseCheck(edit, { ...check, id: edit.operation.entityId });
+  raiseCheck(edit, { id: edit.operation.entityId, inspectionId, bayId, result, checkedAt });
 }
 
 /** A bay has one check per inspection: deficient beats OK, and OK beats skipped. */
@@ -28,7 +28,8 @@ export function raiseCheck(edit: Edit, check: Check): void {
 
 /** Undoes a check. A deficiency that someone found there meanwhile stands. */
 export function clearCheck(edit: Edit, payload: Payload<'bayCheck'>): void {
-  const held = heldCheck(edit, parseOrRefuse(checkKey, payload));
+  requireFields(payload, ['inspectionId', 'bayId']);
+  const held = heldCheck(edit, payload);
   const inspection = edit.data.inspections.get(held.inspectionId);
   if (!inspection) throw new Refusal('not_found');
   if (inspection.state === 'completed') throw new Refusal('inspection_completed');

@@ -8,17 +8,17 @@ import {
 import type { Payload } from '../../schema/operations';
 import { bayIdOf, bayIndexOf } from '../ids';
 import { Refusal } from '../refusals';
-import { findFinding, type Finding } from '../siteData';
+import { copyDeficiency, findFinding, type Finding } from '../siteData';
 import { raiseCheck } from './bayCheck';
-import { parseOrRefuse, type Edit } from './edit';
+import type { Edit } from './edit';
 import { hasUnansweredAlarm, isLiveHigh, standingRequests, type StatusRequest } from './history';
 import { requireRowOf } from './placeRecords';
 import { readRequest } from './request';
 import { restorePlace } from './restorePlace';
+import { requireFields } from './validate';
 
 const EDITABLE = deficiencyFields.keyof().options;
 const TRACKED = [...EDITABLE, 'status', 'needsReview'] as const;
-const DEFAULTS = { locationId: null, componentPosition: '', recommendedAction: '' };
 
 export function upsertDeficiency(edit: Edit, payload: Payload<'deficiency'>): void {
   const finding = findFinding(edit.data, edit.operation.entityId);
@@ -39,11 +39,21 @@ function createDeficiency(edit: Edit, payload: Payload<'deficiency'>): void {
   const { status = 'open', inspectionId = null } = payload;
   if (status === 'repaired') throw new Refusal('repair_photo_required');
   if (status !== 'open') throw new Refusal('status_not_allowed');
+  requireFields(payload, ['bayId', 'componentType', 'priority', 'description']);
   const createdAt = edit.trueTime(payload.createdAt);
   const deficiency: Deficiency = {
+    id: edit.operation.entityId,
+    siteId: edit.data.site.id,
+    version: 0,
+    updatedAt: edit.author.at,
+    bayId: payload.bayId,
+    locationId: payload.locationId ?? null,
+    componentType: payload.componentType,
+    componentPosition: payload.componentPosition ?? '',
+    priority: payload.priority,
+    description: payload.description,
+    recommendedAction: payload.recommendedAction ?? '',
     inspectionId,
-    ...edit.blank(),
-    ...parseOrRefuse(deficiencyFields, Object.assign({}, DEFAULTS, payload)),
     status,
     dismissReason: null,
     needsReview: false,
@@ -62,15 +72,19 @@ function createDeficiency(edit: Edit, payload: Payload<'deficiency'>): void {
 }
 
 function editDeficiency(edit: Edit, finding: Finding, payload: Payload<'deficiency'>): void {
-  const { photos, history, ...before } = finding;
+  const { history } = finding;
   // On a device, a pull can bring an operation's effect before its own reply has come.
   const isReplayedCreation = !edit.context.server && payload.createdAt !== undefined;
   if (isReplayedCreation || history.some(({ id }) => id === edit.operation.id)) return;
 
   const entry = readRequest(edit, finding, payload);
-  const asked = { ...payload, priority: entry.askedPriority ?? undefined };
-  const fields = Object.fromEntries(EDITABLE.map((field) => [field, asked[field]]));
-  const after = edit.merge('deficiency', before, fields as Partial<DeficiencyFields>);
+  const editedNames = EDITABLE.filter((field) => field in payload);
+  const fields: Partial<DeficiencyFields> = Object.fromEntries(
+    editedNames.map((field) => [field, payload[field]]),
+  );
+  if (entry.askedPriority) fields.priority = entry.askedPriority;
+  const before = copyDeficiency(finding);
+  const after = edit.merge('deficiency', before, fields);
   if (after.locationId && !isInBay(after.locationId, after.bayId)) after.locationId = null;
   if (after.priority !== before.priority) after.prioritySince = edit.author.at;
   if (entry.askedStatus) settleStatus(edit, after, [...history, entry]);

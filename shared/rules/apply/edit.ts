@@ -1,5 +1,3 @@
-import type { z } from 'zod';
-
 import type { Conflict, ConflictSide, FieldValue } from '../../schema/conflict';
 import type { Synced } from '../../schema/fields';
 import type { Operation } from '../../schema/operations';
@@ -27,11 +25,11 @@ export interface ApplyContext {
 type Mergeable = Conflict['entity'];
 type Signed = Omit<ConflictSide, 'value'>;
 
-export function parseOrRefuse<Value>(schema: z.ZodType<Value>, input: unknown): Value {
-  const parsed = schema.safeParse(input);
-  if (parsed.success) return parsed.data;
-  const faults = parsed.error.issues.map(({ path, message }) => `${path.join('.')}: ${message}`);
-  throw new Refusal('invalid', faults.join('; '));
+/** `deviceTime` is normalized, so it is formatted again only if the correction changes it. */
+function correctTime(deviceTime: string, { now, clockOffsetMs }: ApplyContext): string {
+  const deviceMs = Date.parse(deviceTime);
+  const correctedMs = Math.max(0, Math.min(now, deviceMs + clockOffsetMs));
+  return correctedMs === deviceMs ? deviceTime : new Date(correctedMs).toISOString();
 }
 
 export function sideOf(signed: Signed, value: FieldValue): ConflictSide {
@@ -57,17 +55,13 @@ export class Edit {
       userName: context.actor.name,
       deviceId: context.deviceId,
       operationId: operation.id,
-      at: new Date(context.now).toISOString(),
+      at: deviceTime ? correctTime(deviceTime, context) : new Date(context.now).toISOString(),
     };
-    this.author.at = this.trueTime(deviceTime);
   }
 
   /** Corrected by the device's clock offset and capped at arrival. Defaults to the edit's time. */
   trueTime(deviceTime: string | null | undefined): string {
-    if (!deviceTime) return this.author.at;
-    const { now, clockOffsetMs } = this.context;
-    const corrected = Date.parse(deviceTime) + clockOffsetMs;
-    return new Date(Math.max(0, Math.min(now, corrected))).toISOString();
+    return deviceTime ? correctTime(deviceTime, this.context) : this.author.at;
   }
 
   require(ability: Ability): void {
@@ -114,7 +108,7 @@ export class Edit {
     fields: Partial<RecordOf<E>>,
   ): RecordOf<E> {
     const merged = { ...record };
-    const author = { ...this.author, baseVersion: this.operation.baseVersion };
+    const author = { baseVersion: this.operation.baseVersion, ...this.author };
     for (const [field, value] of Object.entries(fields) as [string, FieldValue | undefined][]) {
       if (value === undefined) continue;
       const last = this.lastStamp(entity, record.id, field);
@@ -156,9 +150,9 @@ export class Edit {
   private stamp(entity: Mergeable, record: Synced, field: string, at = this.author.at): void {
     if (!this.context.server) return;
     const key = stampKey(entity, record.id);
-    this.newStamps.set(key, {
-      ...(this.newStamps.get(key) ?? this.stampsOf(entity, record.id)),
-      [field]: { ...this.author, at, version: record.version + 1 },
-    });
+    const { userId, userName, deviceId, operationId } = this.author;
+    const stamps = this.newStamps.get(key) ?? { ...this.context.server.stamps.get(key) };
+    stamps[field] = { userId, userName, deviceId, operationId, at, version: record.version + 1 };
+    this.newStamps.set(key, stamps);
   }
 }

@@ -1,11 +1,4 @@
-import type { z } from 'zod';
-
-import {
-  payloadSchemas,
-  type Operation,
-  type Payload,
-  type WritableEntity,
-} from '../../schema/operations';
+import type { Payload, ValidOperation, WritableEntity } from '../../schema/operations';
 import type { Change } from '../../schema/records';
 import { canSeeSite } from '../permissions';
 import { Refusal } from '../refusals';
@@ -15,7 +8,7 @@ import { deleteBay, upsertBay, upsertLocation } from './bayAndLocation';
 import { clearCheck, upsertCheck } from './bayCheck';
 import { clearConflict } from './conflict';
 import { upsertDeficiency } from './deficiency';
-import { Edit, parseOrRefuse, type ApplyContext } from './edit';
+import { Edit, type ApplyContext } from './edit';
 import { upsertInspection } from './inspection';
 import { addPhoto, removePhoto } from './photo';
 import { deleteRow, upsertRow } from './rackRow';
@@ -25,7 +18,7 @@ export type { ApplyContext };
 
 type Rule<E extends WritableEntity> = (edit: Edit, payload: Payload<E>) => void;
 
-const RULES: { [E in WritableEntity]: Partial<Record<Operation['op'], Rule<E>>> } = {
+const RULES: { [E in WritableEntity]: Partial<Record<ValidOperation['op'], Rule<E>>> } = {
   site: { upsert: upsertSite, delete: deleteSite },
   rackRow: { upsert: upsertRow, delete: deleteRow },
   bay: { upsert: upsertBay, delete: deleteBay },
@@ -43,7 +36,7 @@ export type Outcome =
 /** The one way in which a site changes, on a device and on the server. A refusal changes nothing. */
 export function applyOperation(
   draft: SiteDraft,
-  operation: Operation,
+  operation: ValidOperation,
   context: ApplyContext,
 ): Outcome {
   try {
@@ -60,7 +53,7 @@ export function applyOperation(
 function runRule<E extends WritableEntity>(
   entity: E,
   { data }: SiteDraft,
-  operation: Operation,
+  operation: ValidOperation,
   context: ApplyContext,
 ): Edit {
   const isAllowed = isAbsent(data) ? entity === 'site' : canSeeSite(context.actor, data.site);
@@ -68,8 +61,7 @@ function runRule<E extends WritableEntity>(
   const rule = RULES[entity][operation.op];
   if (!rule) throw new Refusal('invalid', `${entity} does not take ${operation.op}`);
 
-  const schema: z.ZodType = payloadSchemas[entity];
-  const { siteId, updatedAt, ...payload } = parseOrRefuse(schema, operation.payload) as Payload<E>;
+  const { siteId, updatedAt, ...payload } = operation.payload;
   const namedSiteId = entity === 'site' ? operation.entityId : (siteId ?? data.site.id);
   if (namedSiteId !== data.site.id) throw new Refusal('not_found');
 

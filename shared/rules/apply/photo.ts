@@ -1,11 +1,11 @@
-import { photoFields } from '../../schema/deficiency';
 import { MAX_PHOTOS_PER_DEFICIENCY } from '../../schema/limits';
 import type { Payload } from '../../schema/operations';
 import { freshRepairPhotos } from '../lifecycle';
 import { canRemovePhoto } from '../permissions';
 import { Refusal } from '../refusals';
 import { findFinding, type Finding } from '../siteData';
-import { parseOrRefuse, type Edit } from './edit';
+import type { Edit } from './edit';
+import { requireFields } from './validate';
 
 export function addPhoto(edit: Edit, payload: Payload<'photo'>): void {
   const { photos } = parentOf(edit, payload);
@@ -13,10 +13,18 @@ export function addPhoto(edit: Edit, payload: Payload<'photo'>): void {
   if (photos.some(({ id }) => id === edit.operation.entityId)) return;
   edit.requireCreation();
   if (photos.length >= MAX_PHOTOS_PER_DEFICIENCY) throw new Refusal('too_many_photos');
+  requireFields(payload, ['deficiencyId', 'kind', 'width', 'height']);
   edit.write('photo', {
+    id: edit.operation.entityId,
+    siteId: edit.data.site.id,
+    version: 0,
+    updatedAt: edit.author.at,
+    deficiencyId: payload.deficiencyId,
+    kind: payload.kind,
+    width: payload.width,
+    height: payload.height,
+    takenAt: edit.trueTime(payload.takenAt),
     remoteKey: null,
-    ...edit.blank(),
-    ...parseOrRefuse(photoFields, { ...payload, takenAt: edit.trueTime(payload.takenAt) }),
     createdBy: edit.author.userId,
     deleted: false,
   });

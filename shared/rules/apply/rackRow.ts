@@ -4,8 +4,9 @@ import type { Payload } from '../../schema/operations';
 import { fitsSite, isRowCodeTaken, ROW_DEFAULTS } from '../layout';
 import { Refusal } from '../refusals';
 import { contentOf, rowOf } from '../siteData';
-import { parseOrRefuse, type Edit } from './edit';
+import type { Edit } from './edit';
 import { reshape } from './reshape';
+import { parseOrRefuse } from './validate';
 
 export function upsertRow(edit: Edit, fields: Payload<'rackRow'>): void {
   const onlyRates = Object.keys(fields).every((field) => field === 'ratedCapacityKg');

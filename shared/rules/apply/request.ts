@@ -54,11 +54,15 @@ export function readRequest(
   else if (isLiveHigh(seen) || payload.review === 'confirmed') alarm = 'answered';
 
   return {
-    deficiencyId: finding.id,
-    ...edit.blank(edit.operation.id),
-    ...viewer,
+    id: edit.operation.id,
+    siteId: finding.siteId,
     version: finding.version + 1,
+    updatedAt: edit.author.at,
+    deficiencyId: finding.id,
+    userId,
     userName,
+    deviceId,
+    baseVersion,
     changes: {},
     askedStatus,
     askedPriority,

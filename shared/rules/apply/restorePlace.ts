@@ -2,8 +2,9 @@ import type { FieldValue } from '../../schema/conflict';
 import type { Deficiency } from '../../schema/deficiency';
 import type { RackRow } from '../../schema/layout';
 import { LIMITS } from '../../schema/limits';
-import { isRowCodeTaken, placeOfFinding } from '../layout';
+import { hasPlace, isRowCodeTaken, placeOfFinding } from '../layout';
 import { isUnresolved } from '../lifecycle';
+import { contentOf } from '../siteData';
 import { sideOf, type Edit } from './edit';
 import { bayRecord, requireRowOf } from './placeRecords';
 
@@ -12,7 +13,10 @@ export function restorePlace(edit: Edit, deficiency: Deficiency): void {
   if (!isUnresolved(deficiency)) return;
   const { site } = edit.data;
   const row = requireRowOf(edit, 'bay', deficiency.bayId);
-  const { bay: index, level, position } = placeOfFinding(deficiency);
+  const place = placeOfFinding(deficiency);
+  const { bays } = contentOf(edit.data, deficiency.bayId);
+  if (!site.deleted && hasPlace({ row, bays }, place)) return;
+  const { bay: index, level, position } = place;
 
   function undo<Value extends FieldValue>(
     entity: 'site' | 'rackRow' | 'bay',

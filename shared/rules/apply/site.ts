@@ -4,7 +4,8 @@ import { fitsSite } from '../layout';
 import { isUnresolved } from '../lifecycle';
 import { Refusal } from '../refusals';
 import { isAbsent } from '../siteData';
-import { parseOrRefuse, type Edit } from './edit';
+import type { Edit } from './edit';
+import { parseOrRefuse } from './validate';
 
 export function upsertSite(edit: Edit, fields: Payload<'site'>): void {
   edit.require('editLayout');
