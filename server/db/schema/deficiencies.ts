@@ -12,7 +12,6 @@ import {
 
 import { COMPONENT_TYPES, PHOTO_KINDS, PRIORITIES, STATUSES } from '@shared/schema/deficiency';
 
-import { ofSite } from './layout';
 import { stamped, TIME, versioned } from './siteColumns';
 
 export const componentType = pgEnum('component_type', COMPONENT_TYPES);
@@ -23,7 +22,9 @@ export const photoKind = pgEnum('photo_kind', PHOTO_KINDS);
 export const deficiencies = pgTable(
   'deficiencies',
   {
-    ...ofSite,
+    id: uuid().primaryKey(),
+    // A foreign key would repeat per row what a push proves once, by locking the site.
+    siteId: uuid().notNull(),
     ...versioned,
     bayId: uuid().notNull(),
     locationId: uuid(),

@@ -1,4 +1,4 @@
-import { bigint, integer, jsonb, timestamp } from 'drizzle-orm/pg-core';
+import { bigint, integer, json, timestamp } from 'drizzle-orm/pg-core';
 
 import type { FieldStamps } from '@shared/rules/apply/stamps';
 
@@ -11,5 +11,5 @@ export const versioned = {
   changeNumber: bigint({ mode: 'number' }).notNull(),
 };
 
-/** For records that are merged field by field. */
-export const stamped = { stamps: jsonb().$type<FieldStamps>() };
+/** For records that are merged field by field. No query looks inside, so jsonb would only cost. */
+export const stamped = { stamps: json().$type<FieldStamps>() };
