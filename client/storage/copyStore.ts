@@ -1,6 +1,6 @@
-import { packHead, packRow, unpackSite } from '@shared/rules/packing';
+import type { RowEntry } from '@shared/rules/contentTables';
+import { packHead, packRows, unpackHead, unpackRows, type PackedRows } from '@shared/rules/packing';
 import type { SiteData } from '@shared/rules/siteData';
-import type { PackedRow, PackedSite } from '@shared/schema/packed';
 import type { SiteCard } from '@shared/schema/sync';
 
 import { jsonEntry, readAll, sweep, type Entry } from './batches';
@@ -31,14 +31,14 @@ interface Manifest extends CopyFacts {
   parts: Record<string, Part>;
 }
 
-function groupOf(rowKey: string): string {
+function getGroupName([rowKey]: RowEntry): string {
   return String(parseInt(rowKey.slice(-2), 16) % ROW_GROUPS);
 }
 
-function inGroups(rows: [rowKey: string, PackedRow][]): Record<string, PackedSite['contents']> {
-  const groups: Record<string, PackedSite['contents']> = {};
-  for (const [rowKey, row] of rows) (groups[groupOf(rowKey)] ??= {})[rowKey] = row;
-  return groups;
+function packGroups(rows: RowEntry[]): Record<string, PackedRows> {
+  const groups: Record<string, RowEntry[]> = {};
+  for (const row of rows) (groups[getGroupName(row)] ??= []).push(row);
+  return Object.fromEntries(Object.entries(groups).map(([name, group]) => [name, packRows(group)]));
 }
 
 function splitText(text: string): string[] {
@@ -87,30 +87,28 @@ export class CopyStore {
   async read(siteId: string): Promise<SiteData> {
     const parts = Object.entries(this.manifests.get(siteId)?.parts ?? {});
     const chunks = new Map(await readAll(this.partition.store, parts.flatMap(chunkKeys)));
-    const contents = {};
+    const rows: RowEntry[] = [];
     let head;
     for (const part of parts) {
       const texts = chunkKeys(part).map((key) => chunks.get(key));
       const packed = JSON.parse(texts.join(''));
       if (part[0] === HEAD) head = packed;
-      else Object.assign(contents, packed);
+      else rows.push(...unpackRows(packed, siteId));
     }
-    return unpackSite({ ...head, contents });
+    return { ...unpackHead(head), contents: new Map(rows) };
   }
 
-  replace(facts: CopyFacts, { contents, ...head }: PackedSite): Write {
-    return this.switchTo(facts, {}, { ...inGroups(Object.entries(contents)), [HEAD]: head });
+  replace(facts: CopyFacts, data: SiteData): Write {
+    return this.switchTo(facts, {}, { ...packGroups([...data.contents]), [HEAD]: packHead(data) });
   }
 
   /** Writes only the parts in which `after` differs from `before`. */
   update(facts: CopyFacts, before: SiteData, after: SiteData): Write {
     const rows = [...after.contents];
     const edited = rows.filter(([rowKey, content]) => content !== before.contents.get(rowKey));
-    const stale = new Set(edited.map(([rowKey]) => groupOf(rowKey)));
-    const changed: Record<string, unknown> = inGroups(
-      rows
-        .filter(([rowKey]) => stale.has(groupOf(rowKey)))
-        .map(([rowKey, content]) => [rowKey, packRow(content)]),
+    const staleGroups = new Set(edited.map(getGroupName));
+    const changed: Record<string, unknown> = packGroups(
+      rows.filter((row) => staleGroups.has(getGroupName(row))),
     );
     const headParts = ['site', 'rows', 'inspections', 'conflicts'] as const;
     if (headParts.some((part) => before[part] !== after[part])) changed[HEAD] = packHead(after);

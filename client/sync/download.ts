@@ -28,7 +28,7 @@ export async function downloadSite(
     await storage.inTurn(async () => {
       const facts = { ...factsOf(fresh, replica.user.id), cursor, syncedAt: adapters.clock.now() };
       await storage.commit(
-        storage.copies.replace(facts, packed),
+        storage.copies.replace(facts, fresh),
         storage.queue.finish(coveredBy(context, fresh, delivered)),
       );
       replica.confirm(fresh);

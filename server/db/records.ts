@@ -4,6 +4,7 @@ import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 
 import type { FieldStamps } from '@shared/rules/apply/stamps';
+import type { RecordColumns } from '@shared/rules/contentTables';
 import { changeSchema, type Change, type Entity, type RecordOf } from '@shared/schema/records';
 
 import { insertRows, replacingBy } from './bulk';
@@ -76,6 +77,22 @@ export async function readAllOfSite<E extends Entity>(
 ): Promise<RecordOf<E>[]> {
   const { rows } = await db.execute(selectRecords(entity, eq(siteColumn(entity), siteId)));
   return rows as RecordOf<E>[];
+}
+
+/** Reads the records as one array per field. */
+export async function readColumns<E extends Entity>(
+  db: Queries,
+  entity: E,
+  where: SQL,
+  orderBy: SQL,
+): Promise<RecordColumns<RecordOf<E>>> {
+  const columns = columnsOf(entity, []).filter(([field]) => field !== 'siteId');
+  const arrays = columns.map(([field]) => `coalesce(json_agg("${field}"), '[]') as "${field}"`);
+  const fields = sql.raw(columns.map(wireField).join());
+  const { rows } = await db.execute(sql`
+    select ${sql.raw(arrays.join())}
+    from (select ${fields} from ${TABLES[entity]} where ${where} order by ${orderBy}) sorted`);
+  return rows[0] as RecordColumns<RecordOf<E>>;
 }
 
 /** Select-list items that together give `Records`: a JSON array for each selected entity. */

@@ -1,13 +1,13 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 
-import { bayIdOf } from '@shared/rules/ids';
-import { packSite, unpackSite } from '@shared/rules/packing';
+import { bayIdOf, locationIdOf } from '@shared/rules/ids';
+import { packRows, packSite, unpackRows, unpackSite } from '@shared/rules/packing';
 import { findFinding } from '@shared/rules/siteData';
 import { packedSiteSchema } from '@shared/schema/packed';
 
 import { change, newCheck, newInspection, newPhoto, newRow } from '../support/intents';
-import { admin, ledger, manager } from './ledger';
+import { admin, ledger, manager, START } from './ledger';
 
 const upTo = (max) => fc.integer({ min: 1, max });
 const kg = fc.option(fc.double({ min: 0.1, max: 100_000, noNaN: true }));
@@ -18,14 +18,31 @@ const step = fc.record({
   declaredLoadKg: kg,
   text: fc.string({ unit: 'binary' }).map((text) => `Bent ${text}`),
   photoCount: fc.nat(3),
+  rowIndex: fc.nat(2),
+  offsetMs: fc.integer({ min: -86_400_000, max: 86_400_000 }),
+  hasLocation: fc.boolean(),
 });
 
 function siteAfter(steps) {
-  const book = ledger({ bayCount: 200, levelCount: 15, positionCount: 4 });
+  const rowShape = { bayCount: 200, levelCount: 15, positionCount: 4 };
+  const book = ledger(rowShape);
+  const otherRows = ['B', 'C'].map((code) => newRow(book.siteId, { code, ...rowShape }));
+  for (const row of otherRows) book.apply(admin, row);
+  const rowIds = [book.rowId, ...otherRows.map((row) => row.entityId)];
   const inspection = newInspection(book.siteId);
   book.apply(admin, inspection);
-  for (const { kind, place, text, photoCount, ...capacity } of steps) {
-    const bayId = book.bayId(place[0]);
+  for (const {
+    kind,
+    place,
+    text,
+    photoCount,
+    rowIndex,
+    offsetMs,
+    hasLocation,
+    ...capacity
+  } of steps) {
+    const [bay, level, position] = place;
+    const bayId = bayIdOf(rowIds[rowIndex], bay);
     if (kind === 'bay') book.apply(admin, change('bay', bayId, capacity));
     if (kind === 'check') book.apply(admin, newCheck(inspection.entityId, bayId));
     if (kind === 'location') {
@@ -33,7 +50,12 @@ function siteAfter(steps) {
       expect(book.location(...place).declaredLoadKg).toBe(capacity.declaredLoadKg);
     }
     if (kind === 'finding') {
-      const id = book.record(place[0], { description: text });
+      const id = book.record(bay, {
+        bayId,
+        locationId: hasLocation ? locationIdOf(bayId, { bay, level, position }) : null,
+        description: text,
+        createdAt: new Date(START + offsetMs).toISOString(),
+      });
       for (let count = 0; count < photoCount; count += 1) book.apply(admin, newPhoto(id));
       book.edit(admin, id, { recommendedAction: text }, 1);
       book.edit(manager, id, { recommendedAction: 'Replace' }, 1);
@@ -42,12 +64,23 @@ function siteAfter(steps) {
   return book.data;
 }
 
-it('gives back any site from its compact form', () => {
+it('gives back any site from its downloaded form', () => {
   fc.assert(
     fc.property(fc.array(step, { maxLength: 40, size: 'max' }), (steps) => {
       const data = siteAfter(steps);
       const sent = JSON.stringify(packSite(data));
       expect(unpackSite(packedSiteSchema.parse(JSON.parse(sent)))).toEqual(data);
+    }),
+    { seed: 208043, numRuns: 100 },
+  );
+});
+
+it('gives back any rows from their stored form', () => {
+  fc.assert(
+    fc.property(fc.array(step, { maxLength: 40, size: 'max' }), (steps) => {
+      const { site, contents } = siteAfter(steps);
+      const stored = JSON.stringify(packRows([...contents]));
+      expect(unpackRows(JSON.parse(stored), site.id)).toEqual([...contents]);
     }),
     { seed: 208043, numRuns: 100 },
   );

@@ -1,15 +1,17 @@
+import { toContentTables, type RowEntry } from '@shared/rules/contentTables';
+import { packDenseTables } from '@shared/rules/denseTables';
 import { rowKeyOf } from '@shared/rules/ids';
 import { archivedInspections } from '@shared/rules/inspections';
-import { packSite, unpackHead } from '@shared/rules/packing';
-import { absentSite, contentOf, type RowContent } from '@shared/rules/siteData';
-import { SiteDraft } from '@shared/rules/siteDraft';
+import { absentSite, contentOf } from '@shared/rules/siteData';
+import { withChanges } from '@shared/rules/siteDraft';
+import type { Bay } from '@shared/schema/layout';
 import type { PackedHead } from '@shared/schema/packed';
-import type { Change } from '@shared/schema/records';
 import type { Bundle } from '@shared/schema/sync';
 
 import { readCheckTables, readLocationTables } from '../../db/compactTables';
 import type { Database, Queries } from '../../db/connection';
-import { readAllOfSite } from '../../db/records';
+import { readDeficiencyColumns, readDetailColumns } from '../../db/findingColumns';
+import { asChanges, readAllOfSite } from '../../db/records';
 import { inSnapshot, type Beside } from '../../db/snapshot';
 import { findSiteHead } from '../sites';
 import { formatCursor } from './cursor';
@@ -20,14 +22,16 @@ export function readBundle(db: Database, siteId: string): Promise<Bundle> {
 }
 
 async function packSnapshot(db: Queries, beside: Beside, siteId: string): Promise<Bundle> {
-  const latest = await findSiteHead(db, siteId);
-  const head = await readHead(db, siteId);
-  const inspectionIds = head.inspections.map(({ id }) => id);
-  const [contents, locationTables, checkTables] = await Promise.all([
-    beside((other) => readBaysAndFindings(other, siteId)),
-    beside((other) => readLocationTables(other, siteId)),
-    beside((other) => readCheckTables(other, inspectionIds)),
-  ]);
+  const otherParts = readOtherParts(db, siteId);
+  const [deficiencies, details, locationTables, { cursor, head, bays, checkTables }] =
+    await Promise.all([
+      beside((other) => readDeficiencyColumns(other, siteId)),
+      beside((other) => readDetailColumns(other, siteId)),
+      beside((other) => readLocationTables(other, siteId)),
+      otherParts,
+      // If another read fails first, `db` must not return to the pool while it is in use.
+    ]).finally(() => otherParts);
+  const contents = new Map(withChanges(absentSite(siteId), asChanges({ bay: bays })).contents);
   for (const { idInRow, table } of locationTables) {
     contents.set(rowKeyOf(idInRow), { ...contentOf({ contents }, idInRow), locations: table });
   }
@@ -36,7 +40,29 @@ async function packSnapshot(db: Queries, beside: Beside, siteId: string): Promis
     const checks = new Map(content.checks).set(inspectionId, table);
     contents.set(rowKeyOf(idInRow), { ...content, checks });
   }
-  return { cursor: formatCursor(latest!), ...packSite({ ...unpackHead(head), contents }) };
+  const rowKeys = [...new Set([...contents.keys(), ...deficiencies.bayId.map(rowKeyOf)])].sort();
+  const rows = rowKeys.map((rowKey): RowEntry => [rowKey, contentOf({ contents }, rowKey)]);
+  const tables = toContentTables(rows, { deficiencies, ...details });
+  return { cursor, ...head, contents: packDenseTables(tables) };
+}
+
+interface OtherParts {
+  cursor: string;
+  head: PackedHead;
+  bays: Bay[];
+  checkTables: Awaited<ReturnType<typeof readCheckTables>>;
+}
+
+async function readOtherParts(db: Queries, siteId: string): Promise<OtherParts> {
+  const latest = await findSiteHead(db, siteId);
+  const head = await readHead(db, siteId);
+  const inspectionIds = head.inspections.map(({ id }) => id);
+  return {
+    cursor: formatCursor(latest!),
+    head,
+    bays: await readAllOfSite(db, 'bay', siteId),
+    checkTables: await readCheckTables(db, inspectionIds),
+  };
 }
 
 async function readHead(db: Queries, siteId: string): Promise<PackedHead> {
@@ -49,14 +75,4 @@ async function readHead(db: Queries, siteId: string): Promise<PackedHead> {
     inspections: inspections.filter((inspection) => !archived.has(inspection)),
     conflicts: await readAllOfSite(db, 'conflict', siteId),
   };
-}
-
-async function readBaysAndFindings(db: Queries, siteId: string): Promise<Map<string, RowContent>> {
-  const draft = new SiteDraft(absentSite(siteId));
-  for (const entity of ['bay', 'deficiency', 'photo', 'history'] as const) {
-    for (const record of await readAllOfSite(db, entity, siteId)) {
-      draft.put({ entity, record } as Change);
-    }
-  }
-  return new Map(draft.data.contents);
 }
