@@ -1,7 +1,7 @@
 import type { Problem, Subject } from '@/types/engine';
 import type { ValidOperation } from '@shared/schema/operations';
 
-import { jsonEntry, readAll, readJson, sweep } from './batches';
+import { jsonEntry, readAll, readJson, sweep, writeAll } from './batches';
 import type { Partition } from './partition';
 import type { Write } from './write';
 
@@ -43,9 +43,13 @@ function resentFirst(entries: Queued[]): Queued[] {
   return entries.filter(({ resent }) => resent).concat(entries.filter(({ resent }) => !resent));
 }
 
+function getKeyOrder(key: string): number {
+  return Number(key.slice(SAVE.length));
+}
+
 /** A key is named after its Save's first operation. A later key that holds it has merged that key. */
 function findSupersededKeys(saves: ReadonlyMap<string, Queued[]>): string[] {
-  const keyOrders = new Set([...saves.keys()].map((key) => Number(key.slice(SAVE.length))));
+  const keyOrders = new Set([...saves.keys()].map(getKeyOrder));
   return [...keyOrders].flatMap((keyOrder) =>
     saves
       .get(SAVE + keyOrder)!
@@ -54,7 +58,7 @@ function findSupersededKeys(saves: ReadonlyMap<string, Queued[]>): string[] {
   );
 }
 
-/** The unsent operations. A Save adds a key and never rewrites one; finishing only sets a mark. */
+/** The unsent operations. A Save adds a key; finishing only sets a mark. */
 export class QueueStore {
   entries: readonly Queued[];
   private nextOrder: number;
@@ -68,7 +72,7 @@ export class QueueStore {
     readonly rejections: Map<number, Rejection>,
     marks: Marks,
   ) {
-    for (const key of findSupersededKeys(saves)) this.supersede(key);
+    for (const key of findSupersededKeys(saves)) this.markSuperseded(key);
     const stored = [...saves.values()].flat().sort((a, b) => a.order - b.order);
     const marked = new Set(marks.done);
     this.done = new Set(stored.map(({ order }) => order).filter((order) => marked.has(order)));
@@ -93,17 +97,14 @@ export class QueueStore {
 
   add(unsent: Unsent[]): Write {
     const added = unsent.map((entry, index) => ({ order: this.nextOrder + index, ...entry }));
-    const mergedKeys = this.findKeysToMerge(added.length);
-    const mergedEntries = mergedKeys.flatMap((key) => this.saves.get(key)!);
     const saves = new Map<string, Queued[]>();
     for (let start = 0; start < added.length; start += OPERATIONS_PER_KEY) {
       const entries = added.slice(start, start + OPERATIONS_PER_KEY);
-      saves.set(SAVE + entries[0]!.order, start === 0 ? mergedEntries.concat(entries) : entries);
+      saves.set(SAVE + entries[0]!.order, entries);
     }
     return {
       entries: [...saves].map(([key, entries]) => jsonEntry(key, entries)),
       onStored: () => {
-        for (const key of mergedKeys) this.supersede(key);
         for (const [key, entries] of saves) this.saves.set(key, entries);
         const entries = this.entries.concat(added);
         this.entries = added.some(({ resent }) => resent) ? resentFirst(entries) : entries;
@@ -155,27 +156,40 @@ export class QueueStore {
     }
   }
 
+  /** Copies a group of small keys into the newest of them. Call it in a storage turn. */
+  async mergeSmallKeys(): Promise<void> {
+    const smallKeys = this.findKeysToMerge();
+    if (smallKeys.length === 0) return;
+    const newestKey = SAVE + Math.max(...smallKeys.map(getKeyOrder));
+    const mergedEntries = smallKeys.flatMap((key) => this.saves.get(key)!);
+    await writeAll(this.partition.store, [jsonEntry(newestKey, mergedEntries)]);
+    this.saves.set(newestKey, mergedEntries);
+    for (const key of smallKeys) if (key !== newestKey) this.markSuperseded(key);
+    await this.removeSupersededKeys();
+  }
+
   /** Resolves with false if the removal failed. */
-  async removeSupersededKeys(): Promise<boolean> {
+  private async removeSupersededKeys(): Promise<boolean> {
     const keys = [...this.supersededKeys];
     if (keys.length > 0 && !(await sweep(this.partition.store, keys))) return false;
     for (const key of keys) this.supersededKeys.delete(key);
     return true;
   }
 
-  /** The small keys to merge into the key of a Save of `addedCount` operations. */
-  private findKeysToMerge(addedCount: number): string[] {
+  /** Stops at MERGE_THRESHOLD, so the merged value stays small even after merges have failed. */
+  private findKeysToMerge(): string[] {
     const smallKeys: string[] = [];
-    let operationCount = addedCount;
-    this.saves.forEach((entries, key) => {
-      if (entries.length >= MERGE_THRESHOLD) return;
+    let operationCount = 0;
+    for (const [key, entries] of this.saves) {
+      if (entries.length >= MERGE_THRESHOLD) continue;
       smallKeys.push(key);
       operationCount += entries.length;
-    });
-    return addedCount > 0 && operationCount >= MERGE_THRESHOLD ? smallKeys : [];
+      if (operationCount >= MERGE_THRESHOLD) return smallKeys;
+    }
+    return [];
   }
 
-  private supersede(key: string): void {
+  private markSuperseded(key: string): void {
     this.saves.delete(key);
     this.supersededKeys.add(key);
   }

@@ -31,7 +31,7 @@ export function selectInspectionHistory(
 export const selectSiteDataWithHistory = createSelector(
   [selectSiteData, selectInspectionHistory],
   (data, history) => (data && history ? mergePastInspections(data, history.items) : data),
-  // Without history it returns its first input, which the development check takes for a mistake.
+  // Returning `data` unchanged is intended, so Reselect's identity warning is off.
   { devModeChecks: { identityFunctionCheck: 'never' } },
 );
 

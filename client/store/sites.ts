@@ -36,8 +36,8 @@ export const openSite =
 /** Reads the last opened site into memory. A failure is reported when the user opens the site. */
 export const preloadLastOpenedSite = (): Command => async (_dispatch, getState, engine) => {
   const siteId = getState().engine.preferences.lastOpenedSiteId;
-  if (!siteId || !selectHasOfflineCopy(getState(), siteId)) return;
-  await engine.workspace.copies.open(siteId).catch(() => {});
+  if (!siteId) return;
+  await engine.workspace.copies.preload(siteId).catch(() => {});
 
   const data = selectSiteData(getState(), siteId);
   if (!data) return;

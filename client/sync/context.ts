@@ -21,7 +21,7 @@ export interface SyncContext {
   stages: WeakMap<Queued, Stage>;
   /** Publishes the sites, the drafts and the queue. */
   showData(): void;
-  /** The same, for when the queue has only gained its last `addedCount` entries. */
+  /** Like `showData`, but only appends the last `addedCount` entries to the published queue. */
   showSave(addedCount: number): void;
   showDrafts(): void;
   /** Publishes the queue and the state of sync. */

@@ -35,6 +35,15 @@ export class Copies {
     showData();
   }
 
+  /** Loads a stored copy ahead of `open`, unless a site is already open. It never downloads. */
+  async preload(siteId: string): Promise<void> {
+    const { storage, replica, showData } = this.context;
+    if (replica.openSiteId !== null || !storage.copies.facts.has(siteId)) return;
+    replica.openSiteId = siteId;
+    await storage.inTurn(() => replica.load(siteId));
+    showData();
+  }
+
   /** Settles a site's delivered operations and brings its copy, if any, up to date. */
   refresh(siteId: string, { download = false } = {}): Promise<void> {
     const { storage, replica } = this.context;

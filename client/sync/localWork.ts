@@ -30,7 +30,8 @@ export class LocalWork {
       replica.applySave(draft);
       showSave(unsent.length);
     });
-    void storage.queue.removeSupersededKeys();
+    // A separate write: if storage has no room for the merge, the Save must still succeed.
+    storage.inTurn(() => storage.queue.mergeSmallKeys()).catch(() => {});
     this.onSyncNeeded();
   }
 

@@ -180,8 +180,11 @@ export class Workspace {
     const { entries, rejections } = storage.queue;
     // An earlier rejection may hold the new entries back.
     if (rejections.size > 0) return this.view();
+    const publishedQueue = this.host.state().queue;
+    // A sync that reported progress just after the commit has published them already.
+    if (publishedQueue.at(-1)?.operation === entries.at(-1)?.operation) return this.view();
     const addedItems = this.viewEntries(entries.slice(entries.length - addedCount));
-    const queue = this.host.state().queue.concat(addedItems);
+    const queue = publishedQueue.concat(addedItems);
     return { queue, drafts: storage.drafts.all, ...replica.view() };
   }
 

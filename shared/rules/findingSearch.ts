@@ -46,14 +46,14 @@ function readCode(
       const after = words.slice(end);
       const takeNumber = (): number => (NUMBER.test(after[0] ?? '') ? Number(after.shift()) : 0);
       const [level, position] = [takeNumber(), takeNumber()];
-      const isThere: Test = (entry) =>
+      const matchesLocation: Test = (entry) =>
         bays.has(entry.rowKey) &&
         bays.get(entry.rowKey) === entry.place.bay &&
         (!level || level === entry.place.level) &&
         (!position || position === entry.place.position);
       // `M12` is a bay of row M, but also a bolt.
       const asText = words.slice(start, words.length - after.length).join(' ');
-      const test: Test = (entry) => isThere(entry) || entry.searchText.includes(asText);
+      const test: Test = (entry) => matchesLocation(entry) || entry.searchText.includes(asText);
       return { test, others: [...words.slice(0, start), ...after] };
     }
   }

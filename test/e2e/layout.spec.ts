@@ -81,7 +81,7 @@ test('a pinch zooms about the fingers', async ({ org, device }) => {
 test('the wheel and the buttons zoom, and the drawing does not grow', async ({ org, device }) => {
   const page = await openLayout({ org, device }, { rows: [{}, {}, { x: 80, y: 50 }] });
   const { width } = await getFloorBox(page);
-  const zoom = async () => (await getFloorBox(page)).width / width;
+  const getZoom = async () => (await getFloorBox(page)).width / width;
   const sheet = page.getByRole('img', { name: 'Plan of the racks' }).locator('svg');
   const sheetWidth = async () => Math.round((await sheet.boundingBox()).width);
   const sheetAtFirst = await sheetWidth();
@@ -89,16 +89,16 @@ test('the wheel and the buttons zoom, and the drawing does not grow', async ({ o
   const pointer = await bayCentre(page, org, 'B-02');
   await page.mouse.move(pointer.x, pointer.y);
   await page.mouse.wheel(0, -600);
-  await expect.poll(zoom).toBeGreaterThan(3);
+  await expect.poll(getZoom).toBeGreaterThan(3);
   await expect.poll(sheetWidth).toBe(sheetAtFirst);
   expect((await bayCentre(page, org, 'B-02')).x).toBeCloseTo(pointer.x, -1);
 
   await page.getByRole('button', { name: 'Show everything' }).click();
-  await expect.poll(zoom).toBeCloseTo(1);
+  await expect.poll(getZoom).toBeCloseTo(1);
   await page.getByRole('button', { name: 'Zoom in' }).click();
-  await expect.poll(zoom).toBeCloseTo(2, 4);
+  await expect.poll(getZoom).toBeCloseTo(2, 4);
   await page.getByRole('button', { name: 'Zoom out' }).click();
-  await expect.poll(zoom).toBeCloseTo(1);
+  await expect.poll(getZoom).toBeCloseTo(1);
 });
 
 test('a tap on bays too small to tell apart zooms in first', async ({ org, device }) => {

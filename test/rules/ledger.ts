@@ -6,7 +6,7 @@ import { bayIdOf, locationIdOf } from '@shared/rules/ids';
 import { absentSite, contentOf, findFinding, rowOf } from '@shared/rules/siteData';
 import { SiteDraft } from '@shared/rules/siteDraft';
 
-import { applyUnvalidated } from '../support/applyUnvalidated';
+import { validateAndApply } from '../support/validateAndApply';
 import { change, newDeficiency, newPhoto, newRow, newSite } from '../support/intents';
 
 export const START = Date.parse('2027-01-04T08:00:00Z');
@@ -35,7 +35,7 @@ export function ledger(rowFields = {}) {
     apply(who, operation, context = {}) {
       const draft = new SiteDraft(book.data);
       const dated = { ...operation, payload: { updatedAt: minute(0), ...operation.payload } };
-      const outcome = applyUnvalidated(draft, dated, {
+      const outcome = validateAndApply(draft, dated, {
         actor: { siteIds: [siteId], ...who },
         deviceId: who.deviceId,
         now: START + 86_400_000,

@@ -64,7 +64,7 @@ function siteAfter(steps) {
   return book.data;
 }
 
-it('gives back any site from its downloaded form', () => {
+it('round-trips any site through its downloaded form', () => {
   fc.assert(
     fc.property(fc.array(step, { maxLength: 40, size: 'max' }), (steps) => {
       const data = siteAfter(steps);
@@ -75,7 +75,7 @@ it('gives back any site from its downloaded form', () => {
   );
 });
 
-it('gives back any rows from their stored form', () => {
+it('round-trips any rows through their stored form', () => {
   fc.assert(
     fc.property(fc.array(step, { maxLength: 40, size: 'max' }), (steps) => {
       const { site, contents } = siteAfter(steps);

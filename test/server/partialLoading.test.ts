@@ -10,7 +10,7 @@ import { summarizeSite } from '@shared/rules/summary';
 import { PRIORITIES, STATUSES } from '@shared/schema/deficiency';
 
 import { createDice } from '../../dev/seed/dice';
-import { applyUnvalidated } from '../support/applyUnvalidated';
+import { validateAndApply } from '../support/validateAndApply';
 import {
   change,
   newCheck,
@@ -125,7 +125,7 @@ it.each([1, 2, 3, 4, 5, 6])(
       const expected = batch.map((operation) => {
         const { result, refusal } = heldBack.holds(operation)
           ? { refusal: { code: 'held_back' } }
-          : applyUnvalidated(draft, operation, { ...context, deviceId });
+          : validateAndApply(draft, operation, { ...context, deviceId });
         if (!refusal) applied.push(operation);
         else if (refusal.code !== 'invalid') heldBack.add(operation);
         return refusal?.code ?? result;

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
 
 import { openSite, preloadLastOpenedSite, removeCopy } from '@/store/sites';
@@ -35,4 +36,15 @@ it('opens a site although storage is too full to remember it', async () => {
   await device.dispatch(openSite(siteId));
 
   expect(device.state.siteData[siteId].site.id).toBe(siteId);
+});
+
+it('does not preload once the user has asked for another site', async () => {
+  const { device, siteId } = await warehouseInMemory();
+  await device.dispatch(openSite(siteId));
+  await device.relaunch();
+  await device.workspace.copies.open(randomUUID()).catch(() => {});
+
+  await device.dispatch(preloadLastOpenedSite());
+
+  expect(device.state.siteData[siteId]).toBeUndefined();
 });

@@ -8,7 +8,7 @@ import { SiteDraft, withChanges } from '@shared/rules/siteDraft';
 import { summarizeSite } from '@shared/rules/summary';
 import { ROLES } from '@shared/schema/accounts';
 
-import { applyUnvalidated } from './applyUnvalidated';
+import { validateAndApply } from './validateAndApply';
 
 export function settableSubscription(status = 'active') {
   const subscription = { status, getStatus: async () => subscription.status };
@@ -45,7 +45,7 @@ export function memoryBackend(clock) {
     const draft = new SiteDraft(sites.get(siteId)?.data ?? absentSite(siteId));
     const server = { stamps, newId: randomUUID };
     const context = { actor, deviceId, now: clock.now(), clockOffsetMs: 0, server };
-    const { result, changes, refusal } = applyUnvalidated(draft, operation, context);
+    const { result, changes, refusal } = validateAndApply(draft, operation, context);
     if (changes) store(siteId, changes);
     return { id, result, code: refusal?.code, reason: refusal?.message };
   }

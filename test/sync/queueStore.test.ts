@@ -8,6 +8,7 @@ import { commit } from '@/storage/write';
 
 import { fakeTablet } from '../support/fakeTablet';
 import { newSite } from '../support/intents';
+import { warehouseInMemory } from './warehouse';
 
 function createUnsent(): Unsent {
   const operation = newSite();
@@ -35,7 +36,7 @@ async function createFixture() {
         const unsent = Array.from({ length: operationCount }, createUnsent);
         await commit(partition.store, [fixture.queue.add(unsent)]);
         fixture.expectedIds.push(...unsent.map(({ operation }) => operation.id));
-        await fixture.queue.removeSupersededKeys();
+        await fixture.queue.mergeSmallKeys();
       }
     },
     async finishFirst(count: number) {
@@ -57,10 +58,11 @@ it('stores 500 Saves of two operations under 10 keys', async () => {
   expect(await fixture.countSaveKeys()).toBe(10);
 });
 
-it('keeps the earlier Saves when the write that merges them fails', async () => {
+it('keeps every Save when the write that merges them fails', async () => {
   const fixture = await createFixture();
   await fixture.save(1, 99);
-  fixture.failAccess('write');
+  let writeCount = 0;
+  fixture.failAccess('write', () => ++writeCount === 2);
   await expect(fixture.save(1)).rejects.toThrow('The write failed');
   await fixture.queue.cleanUp();
   await fixture.reopen();
@@ -103,4 +105,36 @@ it('holds exactly the unfinished operations after any saves, failed removals and
     }),
     { seed: 15635, numRuns: 100 },
   );
+});
+
+it('accepts Saves while storage has no room to merge their keys', async () => {
+  const { device, record } = await warehouseInMemory();
+  await device.setNetwork(false);
+  const writtenKeys = new Set<string>();
+  // Only a merge writes an existing key.
+  device.tablet.beforeAccess = (kind, [key]) => {
+    if (kind !== 'write') return;
+    if (writtenKeys.has(key)) throw new Error('QuotaExceededError');
+    writtenKeys.add(key);
+  };
+
+  for (let index = 0; index < 105; index += 1) await record(device);
+  await device.relaunch();
+
+  expect(device.state.queue).toHaveLength(105);
+});
+
+it('publishes a Save once, at whichever microtask after its write sync reports progress', async () => {
+  const { device, record } = await warehouseInMemory();
+  await device.setNetwork(false);
+
+  for (let delayTicks = 0; delayTicks < 20; delayTicks += 1) {
+    device.tablet.afterWrite = async () => {
+      for (let tick = 0; tick < delayTicks; tick += 1) await Promise.resolve();
+      device.tablet.setNetwork(false);
+    };
+    await record(device);
+
+    expect(device.state.queue).toHaveLength(delayTicks + 1);
+  }
 });

@@ -4,7 +4,7 @@ import type { Finding } from '@shared/rules/siteData';
 
 import { spotOf, type Elevation } from './elevationGeometry';
 
-/** More markers on one part would reach over its neighbours. The list still shows every finding. */
+/** More markers on one part would overlap adjacent parts. The list still shows every finding. */
 export const MAX_MARKERS_PER_PART = 4;
 const STACK_OFFSET = 18;
 

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useLayoutEffect, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
@@ -30,9 +30,9 @@ export function InspectionsScreen({ navigation }: SiteTabProps<'Inspections'>): 
   const [offersResume, setOffersResume] = useState(false);
 
   const dispatch = useAppDispatch();
-  // Sync does not update the history, so it is dropped when the user leaves the site.
-  useEffect(() => {
-    return () => void dispatch(inspectionHistoryChanged({ siteId, history: undefined }));
+  // Sync does not update the history, so each visit to the site starts without it.
+  useLayoutEffect(() => {
+    dispatch(inspectionHistoryChanged({ siteId, history: undefined }));
   }, [dispatch, siteId]);
 
   const drafts = draftInspections(data.inspections.values());

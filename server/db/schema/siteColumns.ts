@@ -11,5 +11,5 @@ export const versioned = {
   changeNumber: bigint({ mode: 'number' }).notNull(),
 };
 
-/** For records that are merged field by field. No query looks inside, so jsonb would only cost. */
+/** For records that are merged field by field. Never queried, so json avoids jsonb's encoding. */
 export const stamped = { stamps: json().$type<FieldStamps>() };

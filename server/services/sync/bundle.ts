@@ -22,15 +22,15 @@ export function readBundle(db: Database, siteId: string): Promise<Bundle> {
 }
 
 async function packSnapshot(db: Queries, beside: Beside, siteId: string): Promise<Bundle> {
-  const otherParts = readOtherParts(db, siteId);
+  const headAndChecks = readHeadAndChecks(db, siteId);
   const [deficiencies, details, locationTables, { cursor, head, bays, checkTables }] =
     await Promise.all([
       beside((other) => readDeficiencyColumns(other, siteId)),
       beside((other) => readDetailColumns(other, siteId)),
       beside((other) => readLocationTables(other, siteId)),
-      otherParts,
+      headAndChecks,
       // If another read fails first, `db` must not return to the pool while it is in use.
-    ]).finally(() => otherParts);
+    ]).finally(() => headAndChecks);
   const contents = new Map(withChanges(absentSite(siteId), asChanges({ bay: bays })).contents);
   for (const { idInRow, table } of locationTables) {
     contents.set(rowKeyOf(idInRow), { ...contentOf({ contents }, idInRow), locations: table });
@@ -46,14 +46,14 @@ async function packSnapshot(db: Queries, beside: Beside, siteId: string): Promis
   return { cursor, ...head, contents: packDenseTables(tables) };
 }
 
-interface OtherParts {
+interface HeadAndChecks {
   cursor: string;
   head: PackedHead;
   bays: Bay[];
   checkTables: Awaited<ReturnType<typeof readCheckTables>>;
 }
 
-async function readOtherParts(db: Queries, siteId: string): Promise<OtherParts> {
+async function readHeadAndChecks(db: Queries, siteId: string): Promise<HeadAndChecks> {
   const latest = await findSiteHead(db, siteId);
   const head = await readHead(db, siteId);
   const inspectionIds = head.inspections.map(({ id }) => id);

@@ -60,7 +60,7 @@ export async function loadSites(
   const storedFindings = named.deficiency ?? [];
   const findingIds = storedFindings.map(({ id }) => id);
   const bayIds = storedFindings.map(({ bayId }) => bayId);
-  const around = await load({
+  const related = await load({
     photo: isAnyOf(photo.deficiencyId, findingIds),
     history: isAnyOf(history.deficiencyId, findingIds),
     ...withBaysAndRows(bayIds.filter((id) => !needs.places.has(id))),
@@ -73,7 +73,7 @@ export async function loadSites(
   });
 
   // A deleted row that a finding brings back needs a code that no other row has.
-  const rows = [...(named.rackRow ?? []), ...(around.rackRow ?? [])];
+  const rows = [...(named.rackRow ?? []), ...(related.rackRow ?? [])];
   const restoring = rows.filter((row) => row.deleted).map((row) => row.siteId);
   await load({
     rackRow: isAnyOf(rackRow.siteId, [...needs.allRowsOfSites, ...restoring]),

@@ -21,20 +21,21 @@ export function upsertCheck(edit: Edit, payload: Payload<'bayCheck'>): void {
 /** A bay has one check per inspection: deficient beats OK, and OK beats skipped. */
 export function raiseCheck(edit: Edit, check: Check): void {
   if (!edit.data.inspections.has(check.inspectionId)) throw new Refusal('not_found');
-  const held = heldCheck(edit, check);
-  const isHigher = CHECK_RESULTS.indexOf(check.result) > CHECK_RESULTS.indexOf(held.result);
-  if (held.deleted || isHigher) edit.write('bayCheck', { ...held, ...check, deleted: false });
+  const existing = heldCheck(edit, check);
+  const isHigher = CHECK_RESULTS.indexOf(check.result) > CHECK_RESULTS.indexOf(existing.result);
+  if (existing.deleted || isHigher)
+    edit.write('bayCheck', { ...existing, ...check, deleted: false });
 }
 
 /** Undoes a check. A deficiency that someone found there meanwhile stands. */
 export function clearCheck(edit: Edit, payload: Payload<'bayCheck'>): void {
   requireFields(payload, ['inspectionId', 'bayId']);
-  const held = heldCheck(edit, payload);
-  const inspection = edit.data.inspections.get(held.inspectionId);
+  const existing = heldCheck(edit, payload);
+  const inspection = edit.data.inspections.get(existing.inspectionId);
   if (!inspection) throw new Refusal('not_found');
   if (inspection.state === 'completed') throw new Refusal('inspection_completed');
-  if (held.deleted || held.result === 'deficient') return;
-  edit.write('bayCheck', { ...held, deleted: true });
+  if (existing.deleted || existing.result === 'deficient') return;
+  edit.write('bayCheck', { ...existing, deleted: true });
 }
 
 /** An unchecked bay reads as a skipped check that is deleted. */

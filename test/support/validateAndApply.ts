@@ -5,7 +5,7 @@ import type { SiteDraft } from '@shared/rules/siteDraft';
 import type { Operation } from '@shared/schema/operations';
 
 /** Validates and applies `operation`. An invalid payload is a rejection, as on the server. */
-export function applyUnvalidated(
+export function validateAndApply(
   draft: SiteDraft,
   operation: Operation,
   context: ApplyContext,
