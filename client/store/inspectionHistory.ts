@@ -1,25 +1,13 @@
 /** Completed inspections beyond those in the offline copy. They are loaded online and not stored. */
-import { createAction, createSelector, type Reducer } from '@reduxjs/toolkit';
+import { createSelector } from '@reduxjs/toolkit';
 
 import { mergePastInspections } from '@shared/rules/inspectionHistory';
 import type { InspectionHistory } from '@shared/schema/inspectionHistory';
 
 import type { Command } from './command';
+import { inspectionHistoryChanged } from './inspectionHistorySlice';
 import type { RootState } from './rootReducer';
 import { selectSiteData } from './selectors';
-
-type HistoryBySiteId = Record<string, InspectionHistory | undefined>;
-
-export const inspectionHistoryChanged = createAction<{
-  siteId: string;
-  history: InspectionHistory | undefined;
-}>('inspectionHistory/changed');
-
-// A plain reducer: Immer would freeze every row's check table.
-export const inspectionHistoryReducer: Reducer<HistoryBySiteId> = (state = {}, action) =>
-  inspectionHistoryChanged.match(action)
-    ? { ...state, [action.payload.siteId]: action.payload.history }
-    : state;
 
 export function selectInspectionHistory(
   state: RootState,

@@ -5,7 +5,7 @@ import { engineChanged, engineReducer } from './engineSlice';
 import { filtersReducer } from './filters';
 import { findingFormsReducer } from './findingForms';
 import { highPromptReducer } from './highPrompt';
-import { inspectionHistoryReducer } from './inspectionHistory';
+import { inspectionHistoryReducer } from './inspectionHistorySlice';
 import { listScrollReducer } from './listScroll';
 
 const slices = combineReducers({
