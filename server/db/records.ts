@@ -63,10 +63,30 @@ function wireField([field, column]: [string, PgColumn]): string {
     : `${name} as "${field}"`;
 }
 
+const selectListCache = new Map<string, SQL>();
+
+function getSelectList(entity: Entity, extras: (keyof Bookkeeping)[]): SQL {
+  const cacheKey = [entity, ...extras].join();
+  let selectList = selectListCache.get(cacheKey);
+  if (!selectList) {
+    const fields = columnsOf(entity, extras).map(wireField);
+    if (entity === 'site') fields.push('id as "siteId"');
+    selectList = sql.raw(fields.join());
+    selectListCache.set(cacheKey, selectList);
+  }
+  return selectList;
+}
+
 function selectRecords(entity: Entity, where: SQL, extras: (keyof Bookkeeping)[] = []): SQL {
-  const fields = columnsOf(entity, extras).map(wireField);
-  if (entity === 'site') fields.push('id as "siteId"');
-  return sql`select ${sql.raw(fields.join())} from ${TABLES[entity]} where ${where}`;
+  return sql`select ${getSelectList(entity, extras)} from ${TABLES[entity]} where ${where}`;
+}
+
+/** A subquery that returns the matching records as comma-separated `Change` JSON, or null. */
+export function selectChangesJson(entity: Entity, where: SQL): SQL {
+  const prefix = `{"entity":"${entity}","record":`;
+  return sql`(
+    select string_agg(${prefix}::text || to_json(found) || '}', ',')
+    from (${selectRecords(entity, where)}) found)`;
 }
 
 /** Plain rows are parsed while the database is still sending, which pays for long lists. */

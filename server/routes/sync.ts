@@ -9,7 +9,7 @@ import type { ServerContext } from '../context';
 import { callerOf, requireActiveSubscription } from '../lib/authenticate';
 import { ApiError } from '../lib/errors';
 import { parseInput } from '../lib/parseInput';
-import { pull } from '../services/sync/pull';
+import { readPullJson } from '../services/sync/pull';
 import { push } from '../services/sync/push';
 
 const batchSchema = z.array(z.unknown(), 'Send a JSON array of operations');
@@ -44,6 +44,6 @@ export function syncRoutes(context: ServerContext): Router {
     })
     .get('/sync/pull', requireActiveSubscription, async (request, response) => {
       const { cursor } = parseInput(pullQuerySchema, request.query);
-      response.json(await pull(context.db, callerOf(response).user, cursor));
+      response.type('json').end(await readPullJson(context.db, callerOf(response).user, cursor));
     });
 }

@@ -10,6 +10,7 @@ import {
   asChanges,
   ENTITIES,
   recordLists,
+  selectChangesJson,
   siteColumn,
   TABLES,
   type Records,
@@ -20,36 +21,53 @@ import { cursorUnknown, formatCursor, parseCursor, type Cursor, type LatestCommi
 
 export const CHANGES_PER_PAGE = 2000;
 
-type Page = Records & LatestCommit;
+// Conflicts are parsed and filtered by user. All else is forwarded as PostgreSQL serialized it.
+const FORWARDED_ENTITIES = ENTITIES.filter((entity) => entity !== 'conflict');
+
+type Page = Pick<Records, 'conflict'> & LatestCommit & { changesJson: string };
 
 /**
+ * Returns a `PullReply` as JSON.
+ *
  * A record that changes between two pages comes again on a later one, so all pages together,
  * later over earlier, are the site as it was at the last page.
  */
-export async function pull(db: Queries, actor: Actor, given: string): Promise<PullReply> {
-  const cursor = parseCursor(given);
+export async function readPullJson(db: Queries, actor: Actor, cursorText: string): Promise<string> {
+  const cursor = parseCursor(cursorText);
   const head = await findSiteHead(db, cursor.siteId);
   if (!head) throw cursorUnknown();
   requireReadable(actor, head);
-  if (formatCursor(head) === given) return { changes: [], cursor: given, hasMore: false };
+  if (formatCursor(head) === cursorText)
+    return formatReply([], { cursor: cursorText, hasMore: false });
 
   const end = await endOfPage(db, cursor, head.changeCount);
   const page = await readPage(db, cursor, end);
   if (!page) throw cursorUnknown();
-  page.conflict = page.conflict.filter((conflict) => isPartyTo(conflict, actor.id));
-  return {
-    changes: asChanges(page),
+  const conflicts = page.conflict.filter((conflict) => isPartyTo(conflict, actor.id));
+  const conflictsJson = asChanges({ conflict: conflicts }).map((change) => JSON.stringify(change));
+  return formatReply([page.changesJson, ...conflictsJson], {
     cursor: formatCursor(page, Math.min(end, page.changeCount)),
     hasMore: end < page.changeCount,
-  };
+  });
+}
+
+function formatReply(
+  changesJson: string[],
+  { cursor, hasMore }: Omit<PullReply, 'changes'>,
+): string {
+  const changes = changesJson.filter((json) => json !== '').join();
+  return `{"changes":[${changes}],"cursor":${JSON.stringify(cursor)},"hasMore":${hasMore}}`;
 }
 
 /** One statement, so that the records and the site's latest commit come from one snapshot. */
 async function readPage(db: Queries, cursor: Cursor, end: number): Promise<Page | undefined> {
-  const changed = ENTITIES.map((entity) => [entity, changedUpTo(entity, cursor, end)]);
+  const changeLists = FORWARDED_ENTITIES.map((entity) =>
+    selectChangesJson(entity, changedUpTo(entity, cursor, end)),
+  );
   const { rows } = await db.execute<Page>(sql`
     select latest.id, latest.commit_id as "commitId", latest.change_count::float8 as "changeCount",
-      ${recordLists(Object.fromEntries(changed))}
+      concat_ws(',', ${sql.join(changeLists, sql`, `)}) as "changesJson",
+      ${recordLists({ conflict: changedUpTo('conflict', cursor, end) })}
     from ${sites} latest join ${siteCommits} known on known.site_id = latest.id
     where latest.id = ${cursor.siteId}
       and known.id = ${cursor.commitId} and known.change_count >= ${cursor.seen}`);
